@@ -1,0 +1,14 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A wall-clock reading (`2026-05-01T07:12:03.450`) in a zone, as UTC milliseconds. */
+export function fromWallClock(wallClock: string, utcOffsetMin: number): number {
+  return Date.parse(`${wallClock}Z`) - utcOffsetMin * MINUTE;
+}
+
+/** What a clock in that zone shows at that moment: `2026-05-01T07:12:03.450`. */
+export function toWallClock(at: number, utcOffsetMin: number): string {
+  return new Date(at + utcOffsetMin * MINUTE).toISOString().slice(0, -1);
+}
