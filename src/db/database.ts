@@ -1,0 +1,55 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlPort } from '@/ports/sql';
+import { createSerial } from '@/utils/serial';
+
+import { migrate } from './migrate';
+
+export type Db = SqliteRemoteDatabase;
+
+/** Inside `work` use only its argument: the outer `db` waits for the transaction to end. */
+export type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+
+export type Database = { db: Db; transact: Transact; close(): Promise<void> };
+
+const PRAGMAS = [
+  'busy_timeout = 5000',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+];
+
+function drizzleOver(run: SqlPort['run']): Db {
+  return drizzle(async (text, params, method) => {
+    const rows = await run(text, params);
+    // For `get` the driver wants the row itself, or undefined, although its type says a list.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+}
+
+export async function openDatabase(port: SqlPort): Promise<Database> {
+  // There is one connection, so a statement from elsewhere would join an open transaction and be
+  // rolled back with it. Everything therefore takes turns.
+  const inTurn = createSerial();
+  const tx = drizzleOver((text, params) => port.run(text, params));
+  const db = drizzleOver((text, params) => inTurn(() => port.run(text, params)));
+
+  const transact: Transact = (work) =>
+    inTurn(async () => {
+      await port.run('begin immediate', []);
+      try {
+        const result = await work(tx);
+        await port.run('commit', []);
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back already, and the first error is the one to report.
+        await port.run('rollback', []).catch(() => undefined);
+        throw error;
+      }
+    });
+
+  for (const pragma of PRAGMAS) await port.run(`pragma ${pragma}`, []);
+  const database = { db, transact, close: () => inTurn(() => port.close()) };
+  await migrate(database);
+  return database;
+}
