@@ -1,0 +1,107 @@
+import { createHash } from 'node:crypto';
+import { constants, createReadStream, mkdirSync } from 'node:fs';
+import * as fs from 'node:fs/promises';
+import { basename, dirname, isAbsolute, join, posix, resolve } from 'node:path';
+
+import type { FileInfo, FilesPort } from '@/ports/files';
+
+import { download } from './download';
+
+const HASH_CHUNK_BYTES = 1 << 20;
+const OWNER_READS_AND_WRITES = 0o644;
+const NOTHING_THERE = ['ENOENT', 'ENOTDIR', 'ELOOP'];
+const onWindows = process.platform === 'win32';
+
+async function withFile<Result>(
+  path: string,
+  flags: string,
+  work: (file: fs.FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const file = await fs.open(path, flags);
+  try {
+    return await work(file);
+  } finally {
+    await file.close();
+  }
+}
+
+const flush = (path: string) => withFile(path, onWindows ? 'r+' : 'r', (file) => file.sync());
+
+/** App storage is the folder `root`. */
+export function createNodeFiles(root: string): FilesPort {
+  const storage = resolve(root);
+  mkdirSync(storage, { recursive: true });
+  const nativePath = (path: string) => resolve(storage, path);
+
+  async function writable(path: string): Promise<string> {
+    await fs.mkdir(dirname(nativePath(path)), { recursive: true });
+    return nativePath(path);
+  }
+
+  async function stat(path: string): Promise<FileInfo | null> {
+    try {
+      const found = await fs.stat(nativePath(path));
+      const isFolder = found.isDirectory();
+      return {
+        name: basename(nativePath(path)),
+        path,
+        isFolder,
+        size: isFolder ? 0 : found.size,
+        modifiedAt: Math.round(found.mtimeMs),
+      };
+    } catch (error) {
+      if (NOTHING_THERE.includes((error as NodeJS.ErrnoException).code ?? '')) return null;
+      throw error;
+    }
+  }
+
+  return {
+    nativePath,
+    stat,
+    async list(folder) {
+      const inFolder = isAbsolute(folder) ? join : posix.join;
+      const names = (await fs.readdir(nativePath(folder))).sort();
+      const entries = await Promise.all(names.map((name) => stat(inFolder(folder, name))));
+      return entries.filter((entry) => entry !== null);
+    },
+    read: (path, { offset, length }) =>
+      withFile(nativePath(path), 'r', async (file) => {
+        const { size } = await file.stat();
+        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+        const { bytesRead } = await file.read(bytes, 0, bytes.length, offset);
+        return bytesRead === bytes.length ? bytes : bytes.slice(0, bytesRead);
+      }),
+    readText: (path) => fs.readFile(nativePath(path), 'utf8'),
+    write: async (path, content) => fs.writeFile(await writable(path), content),
+    append: async (path, content) => fs.appendFile(await writable(path), content),
+    async copy(from, to) {
+      await fs.copyFile(nativePath(from), await writable(to), constants.COPYFILE_FICLONE);
+      // A copy keeps the mode of its source, and a locked card's files are read-only.
+      await fs.chmod(nativePath(to), OWNER_READS_AND_WRITES);
+    },
+    async move(from, to) {
+      const target = nativePath(to);
+      await flush(nativePath(from));
+      const firstNewFolder = await fs.mkdir(dirname(target), { recursive: true });
+      await fs.rename(nativePath(from), target);
+      // Windows cannot flush a folder. Elsewhere each new name lives in the folder above it.
+      if (onWindows) return;
+      const top = firstNewFolder ?? target;
+      for (let entry = target; entry.length >= top.length; entry = dirname(entry)) {
+        await flush(dirname(entry));
+      }
+    },
+    remove: (path) => fs.rm(nativePath(path), { recursive: true, force: true }),
+    async md5(path) {
+      const hash = createHash('md5');
+      const chunks = createReadStream(nativePath(path), { highWaterMark: HASH_CHUNK_BYTES });
+      for await (const chunk of chunks) hash.update(chunk as Buffer);
+      return hash.digest('hex');
+    },
+    async freeBytes() {
+      const { bavail, bsize } = await fs.statfs(storage);
+      return bavail * bsize;
+    },
+    download: async (url, to, options) => download(url, await writable(to), options),
+  };
+}
