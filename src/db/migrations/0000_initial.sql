@@ -79,6 +79,7 @@ CREATE TABLE `photoFiles` (
 );
 --> statement-breakpoint
 CREATE INDEX `filesByPhoto` ON `photoFiles` (`photoId`);--> statement-breakpoint
+CREATE INDEX `filesByPath` ON `photoFiles` (`path`);--> statement-breakpoint
 CREATE INDEX `filesByContent` ON `photoFiles` (`cameraTime`,`size`,`md5`);--> statement-breakpoint
 CREATE INDEX `filesCutShort` ON `photoFiles` (`truncated`,`cameraTime`);--> statement-breakpoint
 CREATE TABLE `photos` (

@@ -83,6 +83,7 @@ export const photoFiles = sqliteTable(
   },
   (t) => [
     index('filesByPhoto').on(t.photoId),
+    index('filesByPath').on(t.path),
     index('filesByContent').on(t.cameraTime, t.size, t.md5),
     index('filesCutShort').on(t.truncated, t.cameraTime),
   ],
