@@ -20,3 +20,39 @@ export type Taxon = TaxonName & {
 
 /** A living species with the broader taxa that an unsure name backs off to. */
 export type Lineage = { id: number; scientificName: string; genusId: number; familyId: number };
+
+/** A coarse range in degrees. It never crosses the date line. */
+export type Region = [south: number, west: number, north: number, east: number];
+
+/** A species as eBird lists it. */
+export type EbirdForm = {
+  /** Null for a species that is newer than the eBird list. */
+  code: string | null;
+  scientificName: string;
+  commonName: string;
+  /** Where this form of a lumped species is the likely one; empty means everywhere else. */
+  regions: Region[];
+};
+
+export type EbirdNames = {
+  /**
+   * `lump`: eBird keeps several forms apart, and the user picks one. `split`: eBird's English name
+   * may cover more than this species, so only the scientific name is safe to export.
+   */
+  relation: 'same' | 'lump' | 'split';
+  forms: EbirdForm[];
+};
+
+export type NameMatch = {
+  species: TaxonName;
+  /** Species split from it since the name was in use, any of which the name may have meant. */
+  splits: TaxonName[];
+};
+
+/** A photographed species that the current list no longer has. Its photos keep the old name. */
+export type TaxonReview = {
+  kind: 'split' | 'lump' | 'removed';
+  taxon: TaxonName;
+  /** Likeliest first. */
+  successors: TaxonName[];
+};
