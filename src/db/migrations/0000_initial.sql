@@ -147,19 +147,66 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `ebirdForms` (
+	`taxonId` integer NOT NULL,
+	`code` text NOT NULL,
+	`scientificName` text NOT NULL,
+	`commonName` text NOT NULL,
+	`regions` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `taxa` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`rank` text NOT NULL,
+	`parentId` integer,
 	`scientificName` text NOT NULL,
 	`commonName` text NOT NULL,
+	`foldedName` text NOT NULL,
 	`family` text NOT NULL,
 	`order` text NOT NULL,
 	`requiredShutterFlightS` real NOT NULL,
 	`requiredShutterPerchedS` real NOT NULL,
-	`sequence` integer NOT NULL
+	`sequence` integer NOT NULL,
+	`extinct` integer DEFAULT false NOT NULL,
+	`ebirdCode` text,
+	`subspecies` text NOT NULL,
+	`retired` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `taxaByName` ON `taxa` (`scientificName`);--> statement-breakpoint
+CREATE TABLE `taxonAliases` (
+	`taxonId` integer NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `taxonChanges` (
+	`taxonId` integer PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`successorIds` text NOT NULL,
+	`dismissed` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`taxonId`) REFERENCES `taxa`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `taxonEdition` (
+	`revision` integer PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`credit` text NOT NULL,
+	`words` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `taxonFamilies` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`order` text NOT NULL,
+	`searchText` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `taxonSplits` (
+	`taxonId` integer NOT NULL,
+	`fromId` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `trackPoints` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`tripId` text NOT NULL,
