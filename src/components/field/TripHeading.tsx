@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { Text } from '@/components/kit/Text';
+import { useNow } from '@/hooks/useNow';
+import { formatDuration, joinFacts } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { tripTitle } from '@/i18n/tripTitle';
+import type { Trip } from '@/types/trip';
+
+import { ScoresWaiting } from './ScoresWaiting';
+
+export function TripHeading({ trip }: { trip: Trip }) {
+  const now = useNow();
+  const active = trip.state === 'active';
+  return (
+    <View testID="field.trip" className="pt-1">
+      <Text role="heading" variant="section" numberOfLines={2}>
+        {tripTitle(trip)}
+      </Text>
+      {/* As tall as the pill, which comes and goes with every shot. */}
+      <View className="min-h-6 flex-row items-center gap-1.5">
+        <View className={clsx('h-2 w-2 rounded-full', active ? 'bg-success' : 'bg-accent')} />
+        <Text testID="field.tripState" variant="detail" tone="soft" className="flex-1">
+          {joinFacts(
+            t(active ? 'field.active' : 'field.standby'),
+            now !== undefined && formatDuration(now - trip.startedAt),
+          )}
+        </Text>
+        <ScoresWaiting />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+
+import { useCore } from '@/context/CoreContext';
+import type { Core } from '@/core';
+import type { Topic } from '@/events';
+
+import { useIsShown } from './useIsShown';
+
+export type CoreQueryOptions = {
+  enabled?: boolean;
+  /** Goes on showing the last key's data while a new key loads, as a filter or search should. */
+  keepPrevious?: boolean;
+};
+
+/** Reads from the core, and again whenever one of the topics changes while the screen shows. */
+export function useCoreQuery<Data>(
+  key: QueryKey,
+  load: (core: Core) => Promise<Data>,
+  topics: readonly Topic[],
+  { enabled = true, keepPrevious }: CoreQueryOptions = {},
+) {
+  const core = useCore();
+  const shown = useIsShown();
+  return useQuery({
+    queryKey: key,
+    queryFn: () => load(core),
+    meta: { topics },
+    enabled: enabled && shown,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}

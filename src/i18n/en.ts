@@ -1,0 +1,7 @@
+// One line for each feature's copy. The exported name starts its keys.
+export { common } from './en/common';
+export { photo } from './en/photo';
+export { onboarding } from './en/onboarding';
+export { models } from './en/models';
+export { field } from './en/field';
+export { checks } from './en/checks';

@@ -1,0 +1,40 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
+
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { useAppSelector } from '@/store/store';
+
+import { Header } from './Header';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function header({ options, back, navigation }: NativeStackHeaderProps) {
+  return (
+    <Header
+      title={options.title}
+      onBack={back && navigation.goBack}
+      right={options.headerRight?.({ canGoBack: !!back })}
+    />
+  );
+}
+
+export function AppNavigator() {
+  const onboarded = useAppSelector((state) => state.settings.saved.onboarded);
+  return (
+    <Stack.Navigator screenOptions={{ header }}>
+      {onboarded ? (
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      ) : (
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          options={{ headerShown: false }}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import { CheckLine } from '@/components/field/CheckLine';
+import { ConnectCamera } from '@/components/field/ConnectCamera';
+import { Feed } from '@/components/field/Feed';
+import { ScoresWaiting } from '@/components/field/ScoresWaiting';
+import { StorageWarning } from '@/components/field/StorageWarning';
+import { TripButton } from '@/components/field/TripButton';
+import { TripHeading } from '@/components/field/TripHeading';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { Loaded } from '@/components/kit/LoadState';
+import { Note } from '@/components/kit/Note';
+import { Screen } from '@/components/kit/Screen';
+import { useOpenTrip } from '@/hooks/useOpenTrip';
+import { t } from '@/i18n/t';
+import type { Trip } from '@/types/trip';
+
+function OnTrip({ trip }: { trip: Trip }) {
+  return (
+    <>
+      <StorageWarning />
+      <TripHeading trip={trip} />
+      {trip.startedByPhoto && (
+        <Note testID="field.startedByPhoto" message={t('field.startedByPhoto')} />
+      )}
+      <Feed tripId={trip.id} />
+    </>
+  );
+}
+
+function BetweenTrips() {
+  return (
+    <>
+      <ScoresWaiting />
+      <EmptyState
+        compact
+        testID="field.noTrip"
+        art="bird"
+        title={t('field.noTripTitle')}
+        message={t('field.noTrip')}
+      >
+        <ConnectCamera />
+      </EmptyState>
+    </>
+  );
+}
+
+export function FieldScreen() {
+  const openTrip = useOpenTrip();
+  return (
+    <Screen
+      testID="field.screen"
+      footer={openTrip.data !== undefined && <TripButton tripOpen={openTrip.data !== null} />}
+    >
+      <CheckLine />
+      <Loaded query={openTrip}>
+        {(trip) => (trip ? <OnTrip trip={trip} /> : <BetweenTrips />)}
+      </Loaded>
+    </Screen>
+  );
+}

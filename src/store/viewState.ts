@@ -1,0 +1,2 @@
+// One line for each feature's view state. All of it is kept between launches.
+export { field } from './fieldSlice';
