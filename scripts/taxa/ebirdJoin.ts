@@ -1,5 +1,6 @@
 import { foldName, nameKey } from '@/taxa/foldName';
 import type { TaxonList } from '@/taxa/taxonList';
+import { groupBy } from '@/utils/collections';
 
 import { FORM_REGIONS, OTHER_NAMES, RENAMED, SPLITS } from './overrides';
 import type { EbirdSpecies, Sources, Species } from './sources';
@@ -12,13 +13,18 @@ function indexSpecies(species: Species[]) {
   const bySubspecies = new Map(
     species.flatMap((one) => one.subspecies.map((epithet) => [`${one.genus} ${epithet}`, one])),
   );
+
+  function named(name: string): Species {
+    const found = byScientific.get(name);
+    if (!found) throw new Error(`An override names ${name}, which AviList does not have.`);
+    return found;
+  }
+
   return {
     byScientific,
-    named(name: string): Species {
-      const found = byScientific.get(name);
-      if (!found) throw new Error(`An override names ${name}, which AviList does not have.`);
-      return found;
-    },
+    named,
+    splitFrom: ({ scientificName, genus }: Species) =>
+      (SPLITS[scientificName] ?? []).map((epithet) => named(`${genus} ${epithet}`)),
     match: ({ scientificName, commonName }: EbirdSpecies) =>
       byScientific.get(RENAMED[scientificName] ?? scientificName) ??
       byEnglish.get(nameKey(commonName)) ??
@@ -40,7 +46,8 @@ function aliasesOf({ ebird, olderEbird }: Sources, index: Index): TaxonList['ali
       index.byScientific.get(form.scientificName) ?? byCode.get(form.code) ?? index.match(form);
     if (!species) continue;
     add(species, 'scientific', form.scientificName);
-    add(species, 'english', form.commonName);
+    for (const part of [species, ...index.splitFrom(species)])
+      add(part, 'english', form.commonName);
   }
   for (const [scientificName, names] of Object.entries(OTHER_NAMES)) {
     for (const name of names) add(index.named(scientificName), 'english', name);
@@ -51,17 +58,13 @@ function aliasesOf({ ebird, olderEbird }: Sources, index: Index): TaxonList['ali
 /** Ties eBird's names, present and past, to AviList's species. */
 export function joinEbird(sources: Sources) {
   const index = indexSpecies(sources.species);
-  const formsOf = new Map<Species, EbirdSpecies[]>();
-  const unmatched: EbirdSpecies[] = [];
-  for (const form of sources.ebird) {
-    const species = index.match(form);
-    if (species) formsOf.set(species, [...(formsOf.get(species) ?? []), form]);
-    else unmatched.push(form);
-  }
+  const formsOf = groupBy(sources.ebird, index.match);
+  const unmatched = formsOf.get(undefined) ?? [];
 
   const codes = new Map<number, string>();
   const ebirdForms: TaxonList['ebirdForms'] = [];
   for (const [species, forms] of formsOf) {
+    if (!species) continue;
     if (forms.filter((form) => !FORM_REGIONS[form.scientificName]).length !== 1) {
       throw new Error(`All but one eBird form of ${species.scientificName} need a region.`);
     }
@@ -73,10 +76,9 @@ export function joinEbird(sources: Sources) {
     }
   }
 
-  const splits = Object.entries(SPLITS).flatMap(([name, epithets]): TaxonList['splits'] => {
-    const { id, genus } = index.named(name);
-    return epithets.map((epithet) => [index.named(`${genus} ${epithet}`).id, id]);
-  });
+  const splits = Object.keys(SPLITS)
+    .map(index.named)
+    .flatMap((parent) => index.splitFrom(parent).map(({ id }) => [id, parent.id]));
 
   return { codes, ebirdForms, splits, aliases: aliasesOf(sources, index), unmatched };
 }

@@ -82,6 +82,7 @@ const GUILDS: Record<string, string> = {
   'Wader, Shorebird':
     'Scolopacidae Charadriidae Haematopodidae Recurvirostridae Burhinidae Glareolidae Jacanidae',
   Seabird: 'Procellariiformes Spheniscidae Sulidae Fregatidae Alcidae Stercorariidae Laridae',
+  Seagull: 'Laridae',
   'Passerine, Songbird': 'Passeriformes',
 };
 

@@ -4,6 +4,7 @@ import { medianNeed, speciesNeed } from '@/rules/shutterSpeeds';
 import { foldName } from '@/taxa/foldName';
 import type { TaxonList, TaxonRow } from '@/taxa/taxonList';
 import { ANY_BIRD_ID, type TaxonName } from '@/types/taxon';
+import { groupBy } from '@/utils/collections';
 
 import { guildsOf, kindsOf } from './familyNames';
 import type { Species } from './sources';
@@ -11,12 +12,6 @@ import type { Species } from './sources';
 /** Genera and families have no Avibase id. Theirs follows from the name, above Avibase's 32 bits. */
 function groupId(name: string): number {
   return 2 ** 32 + createHash('sha256').update(name).digest().readUInt32BE();
-}
-
-function groupBy(species: Species[], key: 'order' | 'family' | 'genus'): Map<string, Species[]> {
-  const groups = new Map<string, Species[]>(species.map((one) => [one[key], []]));
-  for (const one of species) groups.get(one[key])?.push(one);
-  return groups;
 }
 
 /** "Bird sp.", then each family followed by its genera, each genus followed by its species. */
@@ -64,12 +59,14 @@ export function buildTree(
     const words = [family, order, ...kinds, ...guildsOf(family, order)];
     families.push([family, order, foldName(words.join(' '))]);
     add({ id, rank: 'family', scientificName: family, commonName }, ANY_BIRD_ID, members);
-    groupBy(members, 'genus').forEach((inGenus, genus) => addGenus(genus, id, inGenus));
+    groupBy(members, (one) => one.genus).forEach((inGenus, genus) => addGenus(genus, id, inGenus));
   }
 
   add({ id: ANY_BIRD_ID, rank: 'bird', scientificName: 'Aves', commonName: 'Bird sp.' }, null, []);
-  for (const [order, inOrder] of groupBy(species, 'order')) {
-    groupBy(inOrder, 'family').forEach((members, family) => addFamily(family, order, members));
+  for (const [order, inOrder] of groupBy(species, (one) => one.order)) {
+    groupBy(inOrder, (one) => one.family).forEach((members, family) =>
+      addFamily(family, order, members),
+    );
   }
   return { families, taxa };
 }

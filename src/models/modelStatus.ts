@@ -20,10 +20,14 @@ export type DownloadPhase =
   | { state: 'waitingForWifi' | 'downloading' | 'paused' }
   | { state: 'failed'; reason: FetchFailure };
 
-export type ModelStatus = ({ state: 'unsupported' | 'absent' | 'ready' } | DownloadPhase) & {
+export type Progress = {
   doneBytes: number;
   /** Null until the host has said how large the pack is. */
   totalBytes: number | null;
-  /** The pack in use. It goes on working while another downloads. */
-  installed: { version: string; bytes: number; speciesCount: number } | null;
 };
+
+export type ModelStatus = ({ state: 'unsupported' | 'absent' | 'ready' } | DownloadPhase) &
+  Progress & {
+    /** The pack in use. It goes on working while another downloads. */
+    installed: { version: string; bytes: number; speciesCount: number } | null;
+  };

@@ -45,8 +45,8 @@ export type EbirdNames = {
 
 export type NameMatch = {
   species: TaxonName;
-  /** Species split from it since the name was in use, any of which the name may have meant. */
-  splits: TaxonName[];
+  /** Other species that the name may have meant, such as those split from it since. */
+  alternatives: TaxonName[];
 };
 
 /** A photographed species that the current list no longer has. Its photos keep the old name. */
