@@ -56,7 +56,7 @@ const dawn: Palette = {
   ink: ochre[50],
   soft: ochre[200],
   hint: '#caa970',
-  note: ochre[700],
+  note: '#402d0c',
   tint: ochre[700],
   action: ochre[300],
   onAction: ochre[900],
