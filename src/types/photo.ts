@@ -38,6 +38,8 @@ export type Detection = {
   softCause: SoftCause;
   /** The slowest shutter that suits this bird in this pose. */
   neededShutterS: number;
+  /** The user set the name. */
+  corrected: boolean;
   /** A square thumbnail of the bird. */
   cropPath: string | null;
 };
@@ -59,6 +61,8 @@ export type Photo = {
   shutterS: number | null;
   focalMm: number | null;
   iso: number | null;
+  /** The rating given on the camera. */
+  stars: number | null;
   focusPoint: Point | null;
   analysisState: AnalysisState;
   error: PhotoError | null;

@@ -1,0 +1,16 @@
+/** Several times the largest RAW that any camera writes. */
+export const MAX_FILE_BYTES = 1_000_000_000;
+
+const LOW_STORAGE_BYTES = 1_000_000_000;
+
+/** Left free, so that the database and the phone itself can still write. */
+const RESERVED_BYTES = 200_000_000;
+
+export function isStorageLow(freeBytes: number): boolean {
+  return freeBytes < LOW_STORAGE_BYTES;
+}
+
+/** The size of the largest file that may still be stored. */
+export function roomFor(freeBytes: number): number {
+  return Math.max(0, freeBytes - RESERVED_BYTES);
+}
