@@ -1,0 +1,79 @@
+import { createPackAnalyzer } from '@/analysis/packAnalyzer';
+import { createAnalysisQueue } from '@/analysis/queue';
+import { createSaveFindings } from '@/analysis/saveFindings';
+import { createCameraService } from '@/camera/cameraService';
+import { createFieldService } from '@/field/fieldService';
+import { createImportService } from '@/imports/importService';
+import { createModelService } from '@/models/modelService';
+import { createIntake } from '@/photos/intake';
+import { createPhotoService } from '@/photos/photoService';
+import type { CorePorts } from '@/ports/core';
+import { openServiceContext } from '@/serviceContext';
+import { createTaxaService } from '@/taxa/taxaService';
+import { createFiling } from '@/trips/filing';
+import { createTripService } from '@/trips/tripService';
+import type { Settings } from '@/types/settings';
+
+export type RunningCore = Awaited<ReturnType<typeof createCore>>;
+
+/** All that screens can do: async calls on plain data, grouped by resource, and one event stream. */
+export type Core = RunningCore['core'];
+
+/** Wires the services to the ports and takes up whatever an earlier run left unfinished. */
+export async function createCore(ports: CorePorts) {
+  const { context, close } = await openServiceContext(ports);
+  const { events, settings } = context;
+
+  const taxa = await createTaxaService(context);
+  const models = await createModelService(context);
+  const trips = createTripService(context);
+
+  const packAnalyzer = createPackAnalyzer(ports, {
+    installed: models.installed,
+    lineages: taxa.lineages,
+  });
+  const queue = createAnalysisQueue(context, {
+    analyzer: ports.wrapAnalyzer?.(packAnalyzer) ?? packAnalyzer,
+    hasModels: () => models.installed() !== null,
+    saveFindings: createSaveFindings(context),
+  });
+
+  const intake = await createIntake(context, createFiling(context));
+  const imports = createImportService(context, intake);
+  const camera = await createCameraService(context, intake);
+  const field = createFieldService(context, {
+    cameraStatus: camera.status,
+    skippedUploads: intake.skippedUploads,
+  });
+
+  context.onClose(ports.network.onChange(() => events.changed('network')));
+  await queue.start();
+  intake.start();
+
+  const core = {
+    subscribe: events.subscribe,
+    clock: {
+      now: async () => ports.clock.now(),
+      utcOffsetMin: async (at: number) => ports.clock.utcOffsetMin(at),
+    },
+    settings: {
+      get: async () => settings.current(),
+      update: (change: Partial<Settings>) => settings.update(change),
+    },
+    models: models.api,
+    taxa: taxa.api,
+    camera: camera.api,
+    field: field.api,
+    trips: trips.api,
+    photos: createPhotoService(context).api,
+    imports: imports.api,
+  };
+
+  /** Resolves when every photo that has come in is filed and, where it can be, analysed. */
+  async function idle(): Promise<void> {
+    await intake.idle();
+    await queue.idle();
+  }
+
+  return { core, idle, close };
+}

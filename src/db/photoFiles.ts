@@ -1,0 +1,136 @@
+import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
+
+import { stemOf } from '@/rules/fileNames';
+
+import type { Db } from './database';
+import { among, built } from './queryTools';
+import { photoFiles, photos } from './schema/photos';
+
+export type FileRow = typeof photoFiles.$inferSelect;
+
+export type ExposureKey = {
+  stem: string;
+  cameraTime: string;
+  cameraModel: string | null;
+  cameraSerial: string | null;
+};
+
+/** A camera without sub-seconds stamps a whole second of a burst with one time. */
+const MOST_LOOKALIKES = 64;
+
+const sameTime = sql`${photoFiles.cameraTime} is ${sql.placeholder('cameraTime')}`;
+const newestFirst = desc(sql`${photoFiles}.rowid`);
+
+const sameSizeQuery = built((db) =>
+  db
+    .select()
+    .from(photoFiles)
+    .where(and(sameTime, eq(photoFiles.size, sql.placeholder('size'))))
+    .orderBy(photoFiles.md5)
+    .limit(1)
+    .prepare(),
+);
+
+/** A file of that size and time, an unhashed one if there is any. */
+export async function findSameSize(
+  db: Db,
+  file: Pick<FileRow, 'size' | 'cameraTime'>,
+): Promise<FileRow | null> {
+  return (await sameSizeQuery(db).get(file)) ?? null;
+}
+
+export async function findSameContent(
+  db: Db,
+  { size, cameraTime, md5 }: Pick<FileRow, 'size' | 'cameraTime'> & { md5: string },
+): Promise<FileRow | null> {
+  const file = await db
+    .select()
+    .from(photoFiles)
+    .where(and(sameTime, eq(photoFiles.size, size), eq(photoFiles.md5, md5)))
+    .get({ cameraTime });
+  return file ?? null;
+}
+
+const cutShortQuery = built((db) =>
+  db
+    .select()
+    .from(photoFiles)
+    .where(and(eq(photoFiles.truncated, true), or(sameTime, isNull(photoFiles.cameraTime))))
+    .orderBy(newestFirst)
+    .limit(MOST_LOOKALIKES)
+    .prepare(),
+);
+
+/** Short files of that time, and those cut before their time could be read. */
+export async function listCutShort(db: Db, cameraTime: string | null): Promise<FileRow[]> {
+  return cutShortQuery(db).all({ cameraTime });
+}
+
+/** Files that a short one could be the beginning of. */
+export async function listLookalikes(
+  db: Db,
+  { stem, cameraTime }: { stem: string; cameraTime: string | null },
+): Promise<FileRow[]> {
+  const rows = await db
+    .select({ file: photoFiles })
+    .from(photoFiles)
+    .innerJoin(photos, eq(photos.id, photoFiles.photoId))
+    .where(cameraTime ? eq(photoFiles.cameraTime, cameraTime) : eq(photos.stem, stem))
+    .orderBy(newestFirst)
+    .limit(MOST_LOOKALIKES);
+  return rows.map((row) => row.file);
+}
+
+const exposureQuery = built((db) =>
+  db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(
+      and(
+        eq(photos.stem, sql.placeholder('stem')),
+        eq(photos.cameraTime, sql.placeholder('cameraTime')),
+        sql`${photos.cameraModel} is ${sql.placeholder('cameraModel')}`,
+        // Not every format carries the serial number; it parts two bodies only when both give one.
+        sql`coalesce(${photos.cameraSerial} = ${sql.placeholder('cameraSerial')}, 1)`,
+        sql`${photos.source} <> 'demo'`,
+      ),
+    )
+    .prepare(),
+);
+
+export async function findExposure(db: Db, key: ExposureKey): Promise<string | null> {
+  return (await exposureQuery(db).get(key))?.id ?? null;
+}
+
+export async function listFiles(db: Db, photoIds: string[]): Promise<FileRow[]> {
+  return db
+    .select()
+    .from(photoFiles)
+    .where(among(photoFiles.photoId, photoIds))
+    .orderBy(sql`${photoFiles}.rowid`);
+}
+
+export async function insertFile(db: Db, file: FileRow): Promise<void> {
+  await db.insert(photoFiles).values(file);
+}
+
+export async function updateFile(db: Db, id: string, change: Partial<FileRow>): Promise<void> {
+  await db.update(photoFiles).set(change).where(eq(photoFiles.id, id));
+}
+
+export async function deleteFile(db: Db, id: string): Promise<void> {
+  await db.delete(photoFiles).where(eq(photoFiles.id, id));
+}
+
+export async function renameFile(db: Db, path: string, name: string): Promise<void> {
+  const [file] = await db
+    .update(photoFiles)
+    .set({ name })
+    .where(eq(photoFiles.path, path))
+    .returning();
+  if (!file) return;
+  await db
+    .update(photos)
+    .set({ name, stem: stemOf(name) })
+    .where(and(eq(photos.id, file.photoId), eq(photos.filePath, path)));
+}

@@ -1,0 +1,117 @@
+import { and, count, desc, eq, gte, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+
+import type { AnalysisState, PhotoError } from '@/types/photo';
+
+import type { Db } from './database';
+import type { PhotoRow } from './photos';
+import { among, built } from './queryTools';
+import { photos } from './schema/photos';
+
+const MOST_INTERRUPTIONS = 3;
+
+const pendingQuery = built((db) =>
+  db
+    .select()
+    .from(photos)
+    .where(eq(photos.analysisState, 'pending'))
+    .orderBy(desc(photos.liveGroup), photos.takenAt, photos.stem)
+    .limit(2)
+    .prepare(),
+);
+
+/** The next two to analyse: the newest live group first, imports last, each in capture order. */
+export async function listNextPending(db: Db): Promise<PhotoRow[]> {
+  return pendingQuery(db).all();
+}
+
+const withoutThumbQuery = built((db) =>
+  db
+    .select()
+    .from(photos)
+    .where(
+      and(
+        isNull(photos.thumbPath),
+        isNotNull(photos.picturePath),
+        ne(photos.analysisState, 'failed'),
+      ),
+    )
+    .orderBy(desc(photos.arrivedAt))
+    .limit(1)
+    .prepare(),
+);
+
+export async function listNextWithoutThumb(db: Db): Promise<PhotoRow[]> {
+  return withoutThumbQuery(db).all();
+}
+
+export async function countWaiting(db: Db): Promise<number> {
+  const row = await db
+    .select({ waiting: count() })
+    .from(photos)
+    .where(inArray(photos.analysisState, ['pending', 'analyzing']))
+    .get();
+  return row?.waiting ?? 0;
+}
+
+/**
+ * Puts every unfinished photo in the state that suits this phone. A photo whose analysis keeps
+ * being cut off may be what takes the app down, so it fails instead of blocking the rest.
+ */
+export async function resetUnfinished(db: Db, analysisState: AnalysisState): Promise<void> {
+  await db
+    .update(photos)
+    .set({ analysisState: 'failed', error: 'interrupted' })
+    .where(and(eq(photos.analysisState, 'analyzing'), gte(photos.attempts, MOST_INTERRUPTIONS)));
+  const unfinished: AnalysisState[] = ['pending', 'analyzing', 'unsupported'];
+  await db
+    .update(photos)
+    .set({ analysisState })
+    .where(
+      inArray(
+        photos.analysisState,
+        unfinished.filter((state) => state !== analysisState),
+      ),
+    );
+}
+
+export async function requeueFailed(
+  db: Db,
+  ids: string[],
+  analysisState: AnalysisState,
+): Promise<void> {
+  await db
+    .update(photos)
+    .set({ analysisState, attempts: 0 })
+    .where(
+      and(among(photos.id, ids), eq(photos.analysisState, 'failed'), isNotNull(photos.picturePath)),
+    );
+}
+
+/** The photo, unless a better file has replaced its picture since it was read. */
+const withSamePicture = and(
+  eq(photos.id, sql.placeholder('id')),
+  sql`${photos.picturePath} is ${sql.placeholder('picturePath')}`,
+);
+
+const claimQuery = built((db) =>
+  db
+    .update(photos)
+    .set({ analysisState: 'analyzing', attempts: sql`${photos.attempts} + 1` })
+    .where(withSamePicture)
+    .returning({ id: photos.id })
+    .prepare(),
+);
+
+export async function claimForAnalysis(db: Db, photo: PhotoRow): Promise<boolean> {
+  return (await claimQuery(db).all(photo)).length > 0;
+}
+
+export async function failPicture(db: Db, photo: PhotoRow, error: PhotoError): Promise<boolean> {
+  const failed = await db
+    .update(photos)
+    .set({ analysisState: 'failed', error })
+    .where(withSamePicture)
+    .returning({ id: photos.id })
+    .all(photo);
+  return failed.length > 0;
+}

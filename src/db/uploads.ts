@@ -1,0 +1,28 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Db } from './database';
+import { built } from './queryTools';
+import { uploads } from './schema/photos';
+
+export type UploadRow = typeof uploads.$inferSelect;
+
+const oldestQuery = built((db) =>
+  db
+    .select()
+    .from(uploads)
+    .orderBy(sql`rowid`)
+    .limit(1)
+    .prepare(),
+);
+
+export async function findOldestUpload(db: Db): Promise<UploadRow | null> {
+  return (await oldestQuery(db).get()) ?? null;
+}
+
+export async function insertUpload(db: Db, upload: UploadRow): Promise<void> {
+  await db.insert(uploads).values(upload);
+}
+
+export async function deleteUpload(db: Db, id: string): Promise<void> {
+  await db.delete(uploads).where(eq(uploads.id, id));
+}
