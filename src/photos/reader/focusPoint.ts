@@ -55,6 +55,8 @@ export function placeFocusPoint(focus: RecordedFocus, canvas: FocusCanvas): Poin
   if (focus.x === 0 && focus.y === 0) return null;
   // Sensors are landscape. Software turned these pixels, and nothing says which way.
   if (canvas.stored && canvas.stored.height > canvas.stored.width) return null;
+  // A half turn by software leaves the shape as it was, and shows only in this mismatch.
+  if (focus.heldUpsideDown && canvas.orientation === 1) return null;
   const point = moveIntoWindow(focus, canvas.framed);
   const isInside = point && [point.x, point.y].every((value) => value >= 0 && value <= 1);
   return isInside ? turnUpright(point, canvas.orientation) : null;

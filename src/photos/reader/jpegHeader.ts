@@ -26,6 +26,7 @@ export const ICC: SegmentKind = { marker: 0xe2, signature: 'ICC_PROFILE\0' };
 export const ADOBE: SegmentKind = { marker: 0xee, signature: 'Adobe' };
 
 export const JPEG_SIGNATURE = '\xff\xd8\xff';
+export const END_MARKER = '\xff\xd9';
 /** A segment's marker and length. */
 export const SEGMENT_HEAD_BYTES = 4;
 const PEEK_BYTES = 40;
@@ -62,8 +63,9 @@ export async function readJpegHeader(
   let offset = range.offset + 2;
   let hasScan = false;
 
-  for (let step = 0; step < MAX_STEPS && !hasScan && offset + SEGMENT_HEAD_BYTES <= end; step++) {
+  for (let step = 0; step < MAX_STEPS && !hasScan && offset < end; step++) {
     const start = await file.read(offset, PEEK_BYTES);
+    if (start.startsWith(END_MARKER)) break;
     if (!opensSegment(start)) {
       // Decoders skip fill and stray bytes between segments.
       const next = start.raw.indexOf(0xff, 1);
@@ -71,7 +73,7 @@ export async function readJpegHeader(
     } else if (start.u8(1) === START_OF_SCAN) {
       hasScan = true;
     } else {
-      const length = 2 + start.u16(2);
+      const length = Math.max(2 + start.u16(2), SEGMENT_HEAD_BYTES);
       segments.push({ marker: start.u8(1), offset, length, start });
       offset += length;
     }

@@ -5,6 +5,7 @@ import { namesEditor, placeFocusPoint } from './focusPoint';
 import { readCr3Layout } from './formats/cr3';
 import { readHeifLayout } from './formats/heif';
 import { readJpegLayout } from './formats/jpeg';
+import { endsInsideJpeg } from './formats/jpegEnd';
 import { readRafLayout } from './formats/raf';
 import { readRw2Layout } from './formats/rw2';
 import { readTiffRawLayout } from './formats/tiffRaw';
@@ -15,6 +16,8 @@ import { RangeReader } from './rangeReader';
 import { readStandardTags } from './standardTags';
 import type { ByteSource, PhotoFacts } from './types';
 
+/** Thumbnails are padded with black bars, so they do not tell the picture's shape. */
+const MAX_THUMBNAIL_WIDTH = 320;
 const STARS = [1, 2, 3, 4, 5];
 /** Cameras put the rating first in a packet that is mostly padding. */
 const XMP_BYTES = 4096;
@@ -51,28 +54,30 @@ export async function readPhoto(source: ByteSource): Promise<PhotoFacts | null> 
   if (!layout) return null;
 
   const tags = await readStandardTags(layout.exif);
-  const { software, statedSize, ...standard } = tags;
+  const { facts, software, statedSize } = tags;
   const maker = await readMakerNote(layout.exif.makerNote, tags);
-  const ratings = [await readXmpRating(file, layout.xmp), tags.stars, maker.stars];
-  const preview = await findLargestPreview(file, [maker.preview ?? null, ...layout.previews]);
-  const orientation = layout.orientation ?? tags.orientation;
+  const ratings = [await readXmpRating(file, layout.xmp), facts.stars, maker.stars];
+  const makerPreview = maker.preview ?? null;
+  const preview = await findLargestPreview(file, [makerPreview, ...layout.previews]);
+  const orientation = layout.orientation ?? facts.orientation;
 
   // A RAW is shown by its preview, which stays as shot whatever software has touched the file.
   const { picture } = layout;
-  const focus = picture && namesEditor(software, tags.model) ? null : maker.focus;
+  const focus = picture && namesEditor(software, facts.model) ? null : maker.focus;
+  const fullPreview = preview && preview.width > MAX_THUMBNAIL_WIDTH ? preview : null;
   const canvas = picture
     ? { stored: picture, framed: statedSize ?? picture, orientation }
-    : { stored: preview, framed: preview && preview.width > 320 ? preview : null, orientation };
+    : { stored: preview, framed: fullPreview, orientation };
 
   return {
-    ...standard,
+    ...facts,
     fileType: layout.fileType,
-    serial: tags.serial ?? maker.serial ?? null,
+    serial: facts.serial ?? maker.serial ?? null,
     makerUtcOffsetMin: maker.utcOffsetMin ?? null,
     stars: ratings.find((rating) => STARS.includes(rating ?? 0)) ?? null,
     orientation,
     focusPoint: focus ? placeFocusPoint(focus, canvas) : null,
     preview,
-    truncated: layout.truncated,
+    truncated: layout.truncated || (await endsInsideJpeg(file, makerPreview)),
   };
 }

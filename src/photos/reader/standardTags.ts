@@ -7,13 +7,16 @@ import { gatherTags } from './gatherTags';
 import type { ExifPlaces } from './layout';
 import type { PhotoFacts } from './types';
 
-export type StandardTags = Omit<
-  PhotoFacts,
-  'fileType' | 'makerUtcOffsetMin' | 'focusPoint' | 'preview' | 'truncated'
-> & {
+export type StandardTags = {
+  facts: Omit<
+    PhotoFacts,
+    'fileType' | 'makerUtcOffsetMin' | 'focusPoint' | 'preview' | 'truncated'
+  >;
   software: string | null;
   /** The picture's size as EXIF states it. */
   statedSize: Size | null;
+  /** Roughly how many pixels of the picture as shot would span the sensor. */
+  sensorWidth: number | null;
 };
 
 /** Keyed by exifreader's names. */
@@ -31,11 +34,16 @@ const TAGS = {
   SubSecTimeOriginal: 0x9291,
   PixelXDimension: 0xa002,
   PixelYDimension: 0xa003,
+  FocalPlaneXResolution: 0xa20e,
+  FocalPlaneResolutionUnit: 0xa210,
+  FocalLengthIn35mmFilm: 0xa405,
   BodySerialNumber: 0xa431,
   CameraSerialNumber: 0xc62f,
 };
 /** Latitude and longitude, each with its hemisphere, and the status of the fix. */
 const GPS_TAGS = [1, 2, 3, 4, 9];
+const PER_CENTIMETRE = 3;
+const FULL_FRAME_WIDTH_CM = 3.6;
 
 function positionOf({ exif, gps }: ExpandedTags): Position | null {
   const lat = gps?.Latitude ?? NaN;
@@ -65,19 +73,32 @@ export async function readStandardTags(exif: ExifPlaces): Promise<StandardTags> 
   const orientation = positive('Orientation') ?? 1;
   const width = positive('PixelXDimension');
   const height = positive('PixelYDimension');
+  const focalMm = positive('FocalLength');
+  const equivalentMm = positive('FocalLengthIn35mmFilm');
+  const pixelsPerCm =
+    positive('FocalPlaneResolutionUnit') === PER_CENTIMETRE
+      ? positive('FocalPlaneXResolution')
+      : null;
   return {
-    make: text('Make'),
-    model: text('Model'),
-    serial: text('BodySerialNumber') ?? text('CameraSerialNumber'),
-    cameraTime: parseCameraTime(text('DateTimeOriginal'), text('SubSecTimeOriginal')),
-    utcOffsetMin: parseUtcOffset(text('OffsetTimeOriginal')),
-    shutterS: positive('ExposureTime'),
-    focalMm: positive('FocalLength'),
-    iso: positive('ISOSpeedRatings'),
-    stars: positive('Rating'),
-    orientation: Number.isInteger(orientation) && orientation <= 8 ? orientation : 1,
-    position: positionOf(tags),
+    facts: {
+      make: text('Make'),
+      model: text('Model'),
+      serial: text('BodySerialNumber') ?? text('CameraSerialNumber'),
+      cameraTime: parseCameraTime(text('DateTimeOriginal'), text('SubSecTimeOriginal')),
+      utcOffsetMin: parseUtcOffset(text('OffsetTimeOriginal')),
+      shutterS: positive('ExposureTime'),
+      focalMm,
+      iso: positive('ISOSpeedRatings'),
+      stars: positive('Rating'),
+      orientation: Number.isInteger(orientation) && orientation <= 8 ? orientation : 1,
+      position: positionOf(tags),
+    },
     software: text('Software'),
     statedSize: width && height ? { width, height } : null,
+    sensorWidth:
+      focalMm &&
+      equivalentMm &&
+      pixelsPerCm &&
+      (pixelsPerCm * FULL_FRAME_WIDTH_CM * focalMm) / equivalentMm,
   };
 }

@@ -13,7 +13,7 @@ import {
 import { findExifPlaces, findJpegIn, type Layout } from '../layout';
 import { endOf, type RangeReader } from '../rangeReader';
 import { Directory } from '../tiff';
-import { END_MARKER, endsInsideScan } from './jpegEnd';
+import { endsInsideJpeg, endsInsideScan, hasEndMarkerBefore } from './jpegEnd';
 
 type ListedPicture = ByteRange & { isPreview: boolean };
 
@@ -67,10 +67,9 @@ async function lacksListedPicture(file: RangeReader, listed: ListedPicture[]): P
   const position = listed.findIndex((picture) => !file.holds(picture));
   const [previous, missing] = [listed[position - 1], listed[position]];
   if (!previous || !missing || endOf(previous) === file.size) return false;
-  if (missing.offset < file.size) {
-    return '\xff\xd8'.startsWith((await file.read(missing.offset, 2)).text(0, 2));
-  }
-  return (await file.read(endOf(previous) - 2, 2)).startsWith(END_MARKER);
+  return missing.offset < file.size
+    ? endsInsideJpeg(file, missing)
+    : hasEndMarkerBefore(file, endOf(previous));
 }
 
 export async function readJpegLayout(file: RangeReader): Promise<Layout | null> {

@@ -1,6 +1,7 @@
-import type { RangeReader } from '../rangeReader';
+import type { ByteRange } from '@/ports/files';
 
-export const END_MARKER = '\xff\xd9';
+import { END_MARKER, JPEG_SIGNATURE } from '../jpegHeader';
+import type { RangeReader } from '../rangeReader';
 
 const LAST_BLOCK_BYTES = 16 * 1024;
 const BLOCK_BYTES = 255 * 1024;
@@ -11,7 +12,7 @@ const MAX_FILL_BYTES = 64;
 
 /** What may follow 0xFF in picture data: stuffing, restarts, and what starts a further scan. */
 const WITHIN_SCAN = new Set([
-  0x00, 0xd0, 0xd1, 0xd2, 0xd3, 0xd4, 0xd5, 0xd6, 0xd7, 0xc4, 0xda, 0xdb, 0xdd,
+  0x00, 0xd0, 0xd1, 0xd2, 0xd3, 0xd4, 0xd5, 0xd6, 0xd7, 0xc4, 0xda, 0xdb, 0xdc, 0xdd,
 ]);
 
 /** Visits only the 0xFF bytes, which the engine finds natively. */
@@ -44,4 +45,18 @@ export async function endsInsideScan(file: RangeReader, scanOffset: number): Pro
     end = start;
   }
   return end <= scanOffset || kind === 'scan';
+}
+
+export async function hasEndMarkerBefore(file: RangeReader, offset: number): Promise<boolean> {
+  return (await file.read(offset - 2, 2)).startsWith(END_MARKER);
+}
+
+/**
+ * Whether the file stops inside the JPEG said to be at `place`. Editors leave such pointers stale,
+ * so the JPEG must really start there, and really lack its end.
+ */
+export async function endsInsideJpeg(file: RangeReader, place: ByteRange | null): Promise<boolean> {
+  if (!place || place.offset >= file.size || file.holds(place)) return false;
+  const start = (await file.read(place.offset, 3)).text(0, 3);
+  return JPEG_SIGNATURE.startsWith(start) && !(await hasEndMarkerBefore(file, file.size));
 }

@@ -54,10 +54,10 @@ async function holdsJpegStrip(directory: Directory): Promise<boolean> {
   );
 }
 
-/** Adobe's converter keeps the maker note with its first byte order and offset. */
+/** Adobe's converter keeps the maker note behind a big-endian head: size, byte order, offset. */
 async function findConvertedNote(main: Directory): Promise<NotePlace | null> {
   const entry = main.entry(DNG_PRIVATE_DATA);
-  const head = await main.bytes(DNG_PRIVATE_DATA, 20);
+  const head = (await main.bytes(DNG_PRIVATE_DATA, 20)).inOrder(false);
   if (!entry || !head.startsWith('Adobe\0MakN')) return null;
   const offset = entry.offset + 20;
   const tiff = { ...main.tiff, little: head.startsWith('II', 14), base: offset - head.u32(16) };

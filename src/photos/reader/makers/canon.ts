@@ -3,9 +3,10 @@ import { zoneOrNull } from '../cameraTime';
 import type { NotePlace } from '../layout';
 import { endOf } from '../rangeReader';
 import type { StandardTags } from '../standardTags';
-import { focusInFrame, type MakerFacts, openNote, type RecordedFocus } from './note';
+import { type MakerFacts, openNote, type RecordedFocus } from './note';
 
 const CAMERA_SETTINGS = 0x0001;
+const SHOT_INFO = 0x0004;
 const SERIAL = 0x000c;
 const AF_INFO_2 = 0x0026;
 const TIME_INFO = 0x0035;
@@ -13,6 +14,9 @@ const AF_INFO_3 = 0x003c;
 
 const FOCUS_MODE_AT = 14;
 const MANUAL_FOCUS_MODES = [3, 6];
+const CAMERA_TYPE_AT = 52;
+const COMPACT = 250;
+const HEAD_WORDS = 8;
 const ZONE_NOT_SET = 32766;
 
 /** A note ends with the offset that it was written at, which tells how far software moved it. */
@@ -31,31 +35,38 @@ function middle(values: number[]): number {
  * In 16-bit words: a head of eight, then each area's width, height, x and y as four lists, then a
  * bit for each area in focus, and a bit for each selected one.
  */
-function readFocus(info: Bytes, isEos: boolean): RecordedFocus | null {
+function readFocus(info: Bytes, isCompact: boolean): RecordedFocus | null {
   const word = (index: number) => info.u16(index * 2);
   const [areas, valid, width, height] = [word(2), word(3), word(6), word(7)];
   const maskWords = Math.ceil(areas / 16);
-  const inFocusAt = 8 + 4 * areas;
+  const inFocusAt = HEAD_WORDS + 4 * areas;
   if (word(0) !== info.length || !info.holds(inFocusAt * 2, maskWords * 2)) return null;
 
+  const listed = (list: number, area: number) => info.i16((HEAD_WORDS + list * areas + area) * 2);
+  // Entries past the valid count are leftovers. Late PowerShots count none and size those in use.
+  const isValid = (area: number) => (valid > 0 || isCompact ? area < valid : listed(0, area) > 0);
   function areasIn(maskAt: number): number[] {
     const found: number[] = [];
-    // Entries past the valid count are left over from earlier shots.
-    for (let area = 0; area < Math.min(areas, valid); area++) {
-      if ((word(maskAt + (area >> 4)) >> (area & 15)) & 1) found.push(area);
+    for (let index = 0; index < maskWords; index++) {
+      for (let bits = word(maskAt + index), area = index * 16; bits > 0; bits >>= 1, area++) {
+        if (bits & 1 && area < areas && isValid(area)) found.push(area);
+      }
     }
     return found;
   }
 
   let used = areasIn(inFocusAt);
   if (used.length === 0) {
-    used = isEos ? areasIn(inFocusAt + maskWords) : [];
+    used = isCompact ? [] : areasIn(inFocusAt + maskWords);
     if (used.length !== 1) return null;
   }
-  const x = middle(used.map((area) => info.i16((8 + 2 * areas + area) * 2)));
-  const y = middle(used.map((area) => info.i16((8 + 3 * areas + area) * 2)));
-  // The origin is the centre. Y points up on EOS bodies and down on compacts.
-  return focusInFrame([width, height, width / 2 + x, height / 2 + (isEos ? -y : y)]);
+  // The origin is the centre.
+  const x = middle(used.map((area) => listed(2, area))) / width;
+  const y = middle(used.map((area) => listed(3, area))) / height;
+  // On compacts y points down, and the frame is a grid such as 100 × 100 that tells no shape.
+  return isCompact
+    ? { x: 0.5 + x, y: 0.5 + y }
+    : { x: 0.5 + x, y: 0.5 - y, frame: { width, height } };
 }
 
 /** The stored offset already includes summer time. */
@@ -67,9 +78,11 @@ export async function readCanonNote(place: NotePlace, tags: StandardTags): Promi
   const note = await openNote(place, 0, await findBase(place));
   const focusMode = (await note.bytes(CAMERA_SETTINGS)).u16(FOCUS_MODE_AT);
   const info = await note.bytes(note.has(AF_INFO_2) ? AF_INFO_2 : AF_INFO_3);
-  const isEos = /\bEOS\b/.test(tags.model ?? '');
+  // The name can mislead: the EOS M5 records as a compact does, and the SX70 as an EOS.
+  const cameraType = (await note.bytes(SHOT_INFO)).u16(CAMERA_TYPE_AT);
+  const isCompact = cameraType ? cameraType === COMPACT : !tags.facts.model?.includes('EOS');
   return {
-    focus: MANUAL_FOCUS_MODES.includes(focusMode) ? null : readFocus(info, isEos),
+    focus: MANUAL_FOCUS_MODES.includes(focusMode) ? null : readFocus(info, isCompact),
     utcOffsetMin: readZone(await note.bytes(TIME_INFO)),
     serial: (await note.number(SERIAL))?.toString(),
   };

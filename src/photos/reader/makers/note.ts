@@ -5,8 +5,12 @@ import type { NotePlace } from '../layout';
 import type { StandardTags } from '../standardTags';
 import { Directory, typeBytes } from '../tiff';
 
-/** 0–1 from the top left of the unturned frame. Without a `frame`, that is the picture itself. */
-export type RecordedFocus = Point & { frame?: Size };
+/** 0–1 from the top left of the unturned frame. */
+export type RecordedFocus = Point & {
+  /** Without one, the frame is the picture itself. */
+  frame?: Size;
+  heldUpsideDown?: boolean;
+};
 
 export type MakerFacts = {
   focus?: RecordedFocus | null;

@@ -21,6 +21,6 @@ export async function readMakerNote(
   note: NotePlace | null,
   tags: StandardTags,
 ): Promise<MakerFacts> {
-  const reader = READERS.find(({ make }) => make.test(tags.make ?? ''));
+  const reader = READERS.find(({ make }) => make.test(tags.facts.make ?? ''));
   return note && reader ? reader.read(note, tags) : {};
 }
