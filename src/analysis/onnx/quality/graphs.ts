@@ -1,0 +1,58 @@
+import type { PackModels } from '@/analysis/onnx/packModels';
+import { floats } from '@/analysis/onnx/tensors';
+import type { Picture } from '@/ports/pixels';
+import type { Box, Size } from '@/types/geometry';
+
+import { type Grid, unitBoxOf } from './grids';
+
+/** A part of the picture as bytes. `scale` is its pixels per pixel of the picture. */
+export type View = Size & { rgb: Uint8Array; box: Box; scale: number };
+
+export async function cutView(picture: Picture, region: Box, size: Size): Promise<View> {
+  const rgb = await picture.rgb(region, size);
+  return { ...size, rgb, box: unitBoxOf(region, picture), scale: size.width / region.w };
+}
+
+/** The blur graph reports on squares this many pixels wide, and takes views made of whole ones. */
+export const CELL = 16;
+
+export type BlurReading = {
+  /** Standard deviation of the blur under the window, in the view's pixels. */
+  width: number;
+  cellWidths: Float32Array;
+  /** How strong each cell's edges are, in grey levels. */
+  cellEvidence: Float32Array;
+};
+
+export type QualityGraphs = {
+  blur(view: View, window: Grid): Promise<BlurReading>;
+  /** The chance that the eye in the middle of the view has a catchlight. */
+  catchlight(view: View): Promise<number>;
+  separation(view: View, mask: Grid): Promise<number>;
+};
+
+const only = ([value = 0]: Float32Array) => value;
+
+export async function openQualityGraphs(models: PackModels): Promise<QualityGraphs> {
+  const sharpness = await models.session('sharpness');
+  const catchlight = await models.session('catchlight');
+  const separation = await models.session('separation');
+  const pixels = ({ rgb, width, height }: View) =>
+    new models.Tensor('uint8', rgb, [height, width, 3]);
+  const cells = ({ values, columns, rows }: Grid) =>
+    new models.Tensor('float32', values, [rows, columns]);
+
+  return {
+    async blur(view, window) {
+      const result = await sharpness.run({ rgb: pixels(view), window: cells(window) });
+      return {
+        width: only(floats(result, 'blur')),
+        cellWidths: floats(result, 'cellBlur'),
+        cellEvidence: floats(result, 'cellEvidence'),
+      };
+    },
+    catchlight: async (view) => only(floats(await catchlight.run({ rgb: pixels(view) }), 'chance')),
+    separation: async (view, mask) =>
+      only(floats(await separation.run({ rgb: pixels(view), mask: cells(mask) }), 'separation')),
+  };
+}
