@@ -11,7 +11,8 @@ import { MANIFEST_NAME } from '@/models/manifest';
 import { totalBytes } from '@/models/packFiles';
 import { EDITION_NAME } from '@/taxa/taxonList';
 
-import { readPack } from '../node/pack';
+import { LOOPBACK } from '../node/loopback';
+import { readManifest } from '../node/pack';
 import type { HostFault } from './faults';
 import { hostedFiles, type HostedFile } from './hostedFiles';
 
@@ -27,7 +28,7 @@ export type FileHost = Awaited<ReturnType<typeof startFileHost>>;
 
 /** Serves a model pack and the taxon list as a static host would, or fails as one can. */
 export async function startFileHost(options: FileHostOptions) {
-  const { packDir, taxaDir = BUNDLED_TAXA_DIR, host = '127.0.0.1', port = 0 } = options;
+  const { packDir, taxaDir = BUNDLED_TAXA_DIR, host = LOOPBACK, port = 0 } = options;
   const requests: { name: string; range: string | null }[] = [];
   let fault: HostFault = 'none';
 
@@ -36,7 +37,7 @@ export async function startFileHost(options: FileHostOptions) {
     const bytes = cut ? Math.floor(file.bytes / 2) : file.bytes;
     const highWaterMark =
       bodyFault === 'slow'
-        ? Math.ceil(totalBytes(readPack(packDir).manifest.files) / SLOW.steps)
+        ? Math.ceil(totalBytes(readManifest(packDir).files) / SLOW.steps)
         : CHUNK_BYTES;
     const range = { start: file.offset, end: file.offset + bytes - 1, highWaterMark };
 

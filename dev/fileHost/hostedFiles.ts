@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { MANIFEST_NAME } from '@/models/manifest';
 import { EDITION_NAME, LIST_NAME } from '@/taxa/taxonList';
 
-import { readPack } from '../node/pack';
+import { readManifest } from '../node/pack';
 
 /** A stretch of a file on disk. */
 export type HostedFile = { path: string; offset: number; bytes: number };
@@ -21,7 +21,7 @@ export function hostedFiles(packDir: string, taxaDir: string): Map<string, Hoste
   addWhole(taxaDir, EDITION_NAME);
   addWhole(taxaDir, LIST_NAME);
   addWhole(packDir, MANIFEST_NAME);
-  for (const { name, parts } of readPack(packDir).manifest.files) {
+  for (const { name, parts } of readManifest(packDir).files) {
     if (!parts) addWhole(packDir, name);
     const path = join(packDir, name);
     let offset = 0;
