@@ -117,7 +117,8 @@ export async function createModelService(context: ServiceContext) {
       inTurn(async () => {
         await stop();
         await settings.update({ modelsWanted: false });
-        if (phase) enter({ state: 'paused' });
+        const nothingToResume = !phase || (store.installed() && !store.incoming());
+        enter(nothingToResume ? null : { state: 'paused' });
       }),
     /** Deletes the models and any unfinished download. */
     remove: () =>

@@ -7,7 +7,7 @@ import type { InstalledPack, Manifest } from './manifest';
 export const MODELS_FOLDER = 'models';
 const FACT = 'modelPacks';
 
-/** `incoming` is the pack being fetched. It has a folder of its own, unless it is a repair. */
+/** `incoming` is another pack that is being fetched, into a folder of its own. */
 type Packs = { installed: InstalledPack | null; incoming: InstalledPack | null };
 
 export type PackStore = Awaited<ReturnType<typeof openPackStore>>;
@@ -62,7 +62,8 @@ export async function openPackStore({ ports, db, settings }: ServiceContext) {
         folder: known?.folder ?? `${MODELS_FOLDER}/${ports.random.uuid()}`,
         manifest,
       };
-      await save({ ...packs, incoming });
+      const isRepair = known === packs.installed;
+      await save({ ...packs, incoming: isRepair ? null : incoming });
       return incoming;
     },
     install: (pack: InstalledPack) => save({ installed: pack, incoming: null }),
