@@ -32,7 +32,8 @@ const names = [
   ...taxa.map(([, , , scientificName, commonName]) => foldName(`${commonName} ${scientificName}`)),
   ...[...families, ...aliases].map(([, , folded]) => folded),
 ];
-const words = byFrequency(names.join(' ').split(' ')).map(([word]) => word);
+// Folding turns every "grey" into "gray", but a typo of the one is far from the other.
+const words = ['grey', ...byFrequency(names.join(' ').split(' ')).map(([word]) => word)];
 const list = { credit: CREDIT, families, taxa, aliases, ebirdForms, splits, words };
 
 // A row a line keeps the diff between two editions readable.

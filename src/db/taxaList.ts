@@ -34,14 +34,16 @@ async function writeTaxa(tx: Db, list: TaxonList): Promise<void> {
     select key, value ->> 0, value ->> 1, value ->> 2 from ${each(list.families)}`);
 
   await tx.update(taxa).set({ retired: true });
+  // As JSONB a row is parsed once, not once for each column.
   await tx.run(sql`
+    with listed as materialized (select key, jsonb(value) as value from ${each(list.taxa)})
     insert into ${taxa} (
       id, rank, parentId, scientificName, commonName, foldedName, family, "order",
       requiredShutterFlightS, requiredShutterPerchedS, extinct, ebirdCode, subspecies, sequence)
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
       coalesce(family.name, ''), coalesce(family."order", ''),
       1.0 / (value ->> 7), 1.0 / (value ->> 8), value ->> 9, value ->> 10, value ->> 11, key
-    from ${each(list.taxa)} left join ${taxonFamilies} family on family.position = value ->> 6
+    from listed left join ${taxonFamilies} family on family.position = value ->> 6
     where true order by 1
     on conflict (id) do update set
       rank = excluded.rank, parentId = excluded.parentId,

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { among } from './queryTools';
@@ -67,6 +67,14 @@ function termFit({ typed, meant }: Term): SQL {
   return sql`coalesce(${sql.join([wordFit(typed, false), ...fits], sql`, `)}, null)`;
 }
 
+/** A cheap test that spares nearly every name the full one. */
+function mightFit({ typed, meant }: Term): SQL {
+  const holdsAny = (column: SQL) =>
+    or(...[typed, ...meant].map((word) => sql`${column} like ${`%${word}%`}`));
+  return sql`(${holdsAny(sql`english`)} or ${holdsAny(sql`latin`)}
+    or family in (select name from ${taxonFamilies} where ${holdsAny(sql`searchText`)}))`;
+}
+
 /** The taxa with a name that every term fits, best first. */
 export async function findByTerms(db: Db, terms: Term[], { ids, limit = -1 }: SearchScope) {
   const inScope = ids ? among(taxa.id, ids) : sql`not retired`;
@@ -78,11 +86,12 @@ export async function findByTerms(db: Db, terms: Term[], { ids, limit = -1 }: Se
       union all
       select id, iif(kind = 'english', name, ''), iif(kind = 'english', '', name), family, 1
       from ${taxonAliases} join ${taxa} on id = taxonId where ${inScope}
-    ), hits as (
+    ), hits as materialized (
       select *, ${sql.join(terms.map(termFit), sql` + `)} + isAlias * 0.5 as fit
-      from names where fit is not null
+      from names where ${and(...terms.map(mightFit))}
     )
     select id, min(fit) from hits join ${taxa} using (id)
+    where fit is not null
     group by id
     order by
       sum(${phrase} in (replace(english, ' ', ''), replace(lower(latin), ' ', ''))) = 0,
@@ -116,6 +125,7 @@ export async function findNearWords(db: Db, word: string, limit: number): Promis
     select value from (
       select key, value from ${vocabulary}
       where length(value) - ${word.length} between -2 and 4
+        and (value like ${`${word.slice(0, 1)}%`} or value like ${`%${word.slice(-2)}`})
       order by 2 * (${sql.join(shared, sql` + `)}) - abs(length(value) - ${word.length}) desc, key
       limit ${limit})
     order by key`);

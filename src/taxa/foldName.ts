@@ -1,3 +1,6 @@
+/** Not the Latin "greyi", which is another epithet than "grayi". */
+const ENGLISH_GREY = /grey(?!i+\b)/g;
+
 /** Plain words, less what varies by spelling: "Rüppell’s Grey-Tit" gives "ruppells gray tit". */
 export function foldName(name: string): string {
   return name
@@ -5,7 +8,7 @@ export function foldName(name: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’`]/g, '')
     .replace(/[^a-z]+/g, ' ')
-    .replace(/grey/g, 'gray')
+    .replace(ENGLISH_GREY, 'gray')
     .replace(/colour/g, 'color')
     .trim();
 }

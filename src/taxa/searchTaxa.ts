@@ -9,7 +9,7 @@ import {
 } from '@/db/taxaSearch';
 
 import { foldName } from './foldName';
-import { closestWords, halves, singulars, swaps } from './spelling';
+import { closestWords, halves, swaps, variants } from './spelling';
 
 /** Both are past the longest bird name. */
 const MAX_LETTERS = 60;
@@ -48,7 +48,7 @@ async function mend(db: Db, terms: Term[]): Promise<Term[] | null> {
       ...[...meant, ...swaps(typed)].filter(isKnown),
       ...closestWords(typed, await findNearWords(db, typed, NEAR_WORDS)).slice(0, MEANINGS),
     ]);
-    if (likely.size > 0) meanings.set(typed, [...likely]);
+    if (likely.size > 0) meanings.set(typed, [...likely].map(foldName));
   }
   if (meanings.size === 0) return null;
   return terms.map(({ typed, meant }) => ({ typed, meant: meanings.get(typed) ?? meant }));
@@ -61,7 +61,7 @@ async function mend(db: Db, terms: Term[]): Promise<Term[] | null> {
 export async function searchTaxa(db: Db, query: string, scope: SearchScope): Promise<number[]> {
   const folded = foldName(query.trim().slice(0, MAX_LETTERS));
   if (!folded) return [];
-  const terms = folded.split(' ', MAX_WORDS).map((typed) => ({ typed, meant: singulars(typed) }));
+  const terms = folded.split(' ', MAX_WORDS).map((typed) => ({ typed, meant: variants(typed) }));
 
   const hits = await findByTerms(db, terms, scope);
   // "Robbin" starts the Latin "robbinsi", but whoever types it means a robin.

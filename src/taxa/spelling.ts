@@ -6,7 +6,8 @@ const FUSE_OPTIONS = { includeScore: true, threshold: 0.34, distance: 4 };
 const COST_PER_EXTRA_LETTER = 0.02;
 const NEARLY_AS_GOOD = 0.1;
 
-const PLURALS: [ending: RegExp, singular: string][] = [
+const ENDINGS: [typed: RegExp, meant: string][] = [
+  [/^gre$/, 'gray'],
   [/geese$/, 'goose'],
   [/mice$/, 'mouse'],
   [/([^s])s$/, '$1'],
@@ -14,11 +15,11 @@ const PLURALS: [ending: RegExp, singular: string][] = [
   [/ies$/, 'y'],
 ];
 
-/** What the word would be the plural of. */
-export function singulars(word: string): string[] {
-  return PLURALS.filter(([ending]) => ending.test(word))
-    .map(([ending, singular]) => word.replace(ending, singular))
-    .filter((singular) => singular.length > 2);
+/** What else the word may stand for: its singular, or "gray" when "grey" is half typed. */
+export function variants(word: string): string[] {
+  return ENDINGS.filter(([ending]) => ending.test(word))
+    .map(([ending, meant]) => word.replace(ending, meant))
+    .filter((variant) => variant.length > 2);
 }
 
 /** The word with two neighbouring letters swapped, in every way. Fuse counts that as two slips. */
