@@ -13,7 +13,7 @@ import { NO_TURN, storedRegion, type Turn, turnSize } from './pixels/orientation
 const OVERVIEW_SIDE = 768;
 const JPEG_QUALITY = 88;
 
-/** In linear light. The two tone curves are close enough to be taken as one. */
+/** Meant for linear light. On encoded values it keeps greys, and overshoots strong colours a little. */
 const ADOBE_RGB_TO_SRGB: Matrix3x3 = [
   [1.3984, -0.3984, 0],
   [0, 1, 0],
@@ -37,11 +37,7 @@ function cut(bitmap: Bitmap, { x, y, w, h }: Box, size: Size, turn: Turn): Promi
 }
 
 function fromAdobeRgb(bitmap: Bitmap): Promise<Bitmap> {
-  return edit(bitmap)
-    .pipelineColourspace('scrgb')
-    .recomb(ADOBE_RGB_TO_SRGB)
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+  return edit(bitmap).recomb(ADOBE_RGB_TO_SRGB).raw().toBuffer({ resolveWithObject: true });
 }
 
 function createPicture(decoded: Decoded, files: FilesPort): Picture {

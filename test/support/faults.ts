@@ -46,6 +46,9 @@ export function shake(frame: Frame, width: number, angle: number): Promise<Frame
   return spread(frame, length / 2, (along) => polar(length * (along - 0.5), angle));
 }
 
+export const soften = (frame: Frame, width: number) =>
+  toFrame(editFrame(frame).blur({ sigma: width, precision: 'float', minAmplitude: 0.02 }));
+
 /** Seeded noise of `level` grey levels. Neighbours share it, as they do in a camera's JPEG. */
 export function addNoise(frame: Frame, level: number): Frame {
   const { data, width, height } = frame;
