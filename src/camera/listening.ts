@@ -1,11 +1,14 @@
 import type { ServiceContext } from '@/serviceContext';
 import type { CameraServerState } from '@/types/camera';
+import { pause } from '@/utils/pause';
 import { createSerial } from '@/utils/serial';
 import { SECOND } from '@/utils/time';
 
 import type { FtpServer } from './ftp/server';
 
 const RETRY_MS = 5 * SECOND;
+/** Phones let go of a port on another thread, a moment after its listener closes. */
+const RELEASE_MS = 100;
 
 /** Once asked to listen, keeps the server up: through a busy port, and after a suspension. */
 export function keepListening(
@@ -35,7 +38,7 @@ export function keepListening(
   const stopWatching = ports.phone.onWake(({ suspended }) => {
     inOrder(async () => {
       if (state === 'stopped') return;
-      if (suspended) await server.stop();
+      if (suspended) await server.stop().then(() => pause(RELEASE_MS));
       await start();
     }).catch(ports.onError);
   });

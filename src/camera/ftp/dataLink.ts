@@ -2,7 +2,7 @@ import type { Connection, Endpoint, Listener, SocketsPort } from '@/ports/socket
 
 /** Nikon lists this range, and the ports that iOS would pick by itself run past it. */
 const DATA_PORTS = { first: 32768, last: 61000 };
-const PORT_TRIES = 20;
+const PORT_TRIES = 50;
 
 /** The connection for one transfer, from PASV or PORT until the transfer's last reply. */
 export type DataLink = {

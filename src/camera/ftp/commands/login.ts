@@ -1,6 +1,6 @@
-import type { Handlers, Session } from '../types';
+import { pause } from '@/utils/pause';
 
-const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
+import type { Handlers, Session } from '../types';
 
 function refuse(session: Session, user: string): string | null {
   const { credentials, limits, wrongLogins, report } = session.server;
