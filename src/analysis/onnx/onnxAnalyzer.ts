@@ -1,0 +1,55 @@
+import type { Analyzer } from '@/analysis/analyzer';
+import type { InstalledPack } from '@/models/manifest';
+import type { FilesPort } from '@/ports/files';
+import type { InferencePort } from '@/ports/inference';
+import type { Finding } from '@/types/detection';
+import type { Lineage } from '@/types/taxon';
+
+import { createBackOff } from './backOff';
+import { createInspector } from './inspector';
+import { createPackModels, type PackModels } from './packModels';
+import { openPackRoles } from './packRoles';
+import { createQualityMeter } from './quality/qualityMeter';
+import { createSearch } from './search';
+import { createTracker } from './tracker';
+import { createTrackNames } from './trackNames';
+
+type Options = {
+  pack: InstalledPack;
+  files: FilesPort;
+  inference: InferencePort;
+  lineages: Lineage[];
+  newId: () => string;
+};
+
+async function assemble(models: PackModels, { lineages, newId }: Options): Promise<Analyzer> {
+  const { find, namer, prior } = await openPackRoles(models, lineages);
+  const inspect = await createInspector(models);
+  const meter = await createQualityMeter(models);
+  const track = createTracker(createSearch(find, inspect), inspect, newId);
+  const name = createTrackNames(namer, createBackOff(lineages), prior);
+
+  return {
+    async analyze(photo) {
+      const findings: Finding[] = [];
+      for (const { sighting, naming, trackId } of await name(photo, await track(photo))) {
+        const { box: bbox, headBox, headHidden, inFlight, occluded } = sighting;
+        const quality = await meter.measure(photo.picture, sighting);
+        const pose = { bbox, headBox, headHidden, inFlight, occluded };
+        findings.push({ ...pose, ...naming, ...quality, trackId });
+      }
+      return findings;
+    },
+    release: models.release,
+  };
+}
+
+export async function createOnnxAnalyzer(options: Options): Promise<Analyzer> {
+  const models = createPackModels(options.pack, options.files, await options.inference.load());
+  try {
+    return await assemble(models, options);
+  } catch (error) {
+    await models.release();
+    throw error;
+  }
+}

@@ -1,0 +1,87 @@
+import type { Picture } from '@/ports/pixels';
+import { areaOf, centreOf, contains } from '@/rules/boxes';
+import type { Box, Point, Size } from '@/types/geometry';
+
+import type { BirdAnatomy } from './birdAnatomy';
+import type { BirdFinder, Proposal } from './birdFinder';
+import type { Inspector, Sighting } from './inspector';
+import { overlap, regionAround, shareInside, WHOLE_PICTURE } from './regions';
+
+/** Each bird costs a crop pass, so a flock is represented by its clearest members. */
+export const MOST_BIRDS = 12;
+/** After this many false leads in one scan, the rest of its faint proposals are passed over. */
+const MOST_FALSE_LEADS = 3;
+const AIMED_SHARE = 0.4;
+/** A little over half, so that a small bird on the line between two quarters is whole in one. */
+const QUARTER_SHARE = 0.55;
+/** A smaller picture has no detail that its first scan did not see. */
+const FEWEST_PIXELS_TO_RESCAN = 640 * 480;
+const CORNERS = [0, 1].flatMap((y) => [0, 1].map((x) => ({ x, y })));
+
+type Placed = Pick<BirdAnatomy, 'box' | 'headBox'>;
+
+/** Ever finer rounds of scans: the frame, where the camera was aimed, then each quarter. */
+function scanRounds(picture: Size, focusPoint: Point | null): Box[][] {
+  if (picture.width * picture.height < FEWEST_PIXELS_TO_RESCAN) return [[WHOLE_PICTURE]];
+  return [
+    [WHOLE_PICTURE],
+    [regionAround(focusPoint ?? centreOf(WHOLE_PICTURE), AIMED_SHARE, AIMED_SHARE, picture)],
+    CORNERS.map((corner) => regionAround(corner, QUARTER_SHARE, QUARTER_SHARE, picture)),
+  ];
+}
+
+function isOnBird({ mask }: BirdAnatomy, point: Point): boolean {
+  if (!contains(mask.box, point)) return false;
+  const column = Math.floor(((point.x - mask.box.x) / mask.box.w) * mask.columns);
+  const row = Math.floor(((point.y - mask.box.y) / mask.box.h) * mask.rows);
+  return (mask.values[row * mask.columns + column] ?? 0) >= 0.5;
+}
+
+/** Birds side by side may share most of a box, but never a head. */
+export function isSameBird(a: Placed, b: Placed): boolean {
+  const nested = Math.max(shareInside(a.box, b.box), shareInside(b.box, a.box));
+  if (!a.headBox || !b.headBox) return nested > 0.7;
+  return overlap(a.box, b.box) > 0.65 || (nested > 0.4 && overlap(a.headBox, b.headBox) > 0.3);
+}
+
+/** A bird on still water has a twin hanging head down straight below it. */
+function isReflection(image: Placed, bird: Placed): boolean {
+  const below = { ...bird.box, y: bird.box.y + bird.box.h };
+  const headDown = !image.headBox || centreOf(image.headBox).y > centreOf(image.box).y;
+  return headDown && overlap(image.box, below) > 0.45;
+}
+
+export type Search = (picture: Picture, focusPoint: Point | null) => Promise<Sighting[]>;
+
+/** The finder only proposes; a close look at original pixels decides and gives the true box. */
+export function createSearch(find: BirdFinder, inspect: Inspector): Search {
+  return async (picture, focusPoint) => {
+    const birds: Sighting[] = [];
+    const tried: Box[] = [];
+
+    const isSettled = (box: Box) =>
+      tried.some((other) => overlap(other, box) > 0.5) ||
+      birds.some((bird) => shareInside(box, bird.box) > 0.6 && isOnBird(bird, centreOf(box)));
+
+    async function followUp(proposals: Proposal[]): Promise<void> {
+      let falseLeads = 0;
+      for (const { box, faint } of proposals) {
+        if (birds.length === MOST_BIRDS) return;
+        if (faint && (birds.length > 0 || falseLeads >= MOST_FALSE_LEADS)) return;
+        if (isSettled(box)) continue;
+        tried.push(box);
+        const seen = await inspect(picture, box);
+        if (!seen) falseLeads++;
+        else if (!birds.some((bird) => isSameBird(bird, seen))) birds.push(seen);
+      }
+    }
+
+    for (const round of scanRounds(picture, focusPoint)) {
+      for (const region of round) await followUp(await find(picture, region));
+      if (birds.length > 0) break;
+    }
+    return birds
+      .filter((image) => !birds.some((bird) => isReflection(image, bird)))
+      .sort((a, b) => areaOf(b.box) - areaOf(a.box));
+  };
+}

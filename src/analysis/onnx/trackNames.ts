@@ -1,0 +1,42 @@
+import type { AnalyzerPhoto } from '@/analysis/analyzer';
+
+import type { BackOff, Naming } from './backOff';
+import type { SpeciesNamer, SpeciesPrior } from './speciesNamer';
+import type { Followed } from './tracker';
+
+type Evidence = { looks: Float32Array[]; naming: Naming };
+
+export type TrackNames = (
+  photo: AnalyzerPhoto,
+  birds: Followed[],
+) => Promise<(Followed & { naming: Naming })[]>;
+
+/** Names each bird of a frame from all that has been seen of it in its burst. */
+export function createTrackNames(
+  namer: SpeciesNamer,
+  backOff: BackOff,
+  prior: SpeciesPrior | null,
+): TrackNames {
+  let tracks = new Map<string | null, Evidence>();
+
+  async function gather(photo: AnalyzerPhoto, { sighting, trackId }: Followed): Promise<Evidence> {
+    const soFar = tracks.get(trackId);
+    const confidence = soFar?.naming.candidates[0]?.confidence ?? 0;
+    if (soFar && !namer.wantsAnotherLook(soFar.looks.length, confidence)) return soFar;
+    const looks = [...(soFar?.looks ?? []), await namer.look(photo.picture, sighting)];
+    const expected = prior && photo.position && (await prior(photo.position, photo.takenAt));
+    return { looks, naming: backOff(await namer.rank(looks, expected), sighting.birdness) };
+  }
+
+  return async (photo, birds) => {
+    const living = new Map<string | null, Evidence>();
+    const named = [];
+    for (const bird of birds) {
+      const evidence = await gather(photo, bird);
+      if (bird.trackId !== null) living.set(bird.trackId, evidence);
+      named.push({ ...bird, naming: evidence.naming });
+    }
+    tracks = living;
+    return named;
+  };
+}
