@@ -7,6 +7,7 @@ import type { Db } from './database';
 import { among } from './queryTools';
 import { detections, focusMaps } from './schema/detections';
 import { taxa } from './schema/taxa';
+import { taxonColumns } from './taxa';
 
 export type DetectionRow = typeof detections.$inferSelect;
 export type NewDetection = typeof detections.$inferInsert & { focusMap: FocusMap | null };
@@ -15,7 +16,7 @@ export type NamedDetection = DetectionRow & { taxon: Taxon };
 /** Each photo's birds, main bird first. */
 export async function listDetections(db: Db, photoIds: string[]): Promise<NamedDetection[]> {
   return db
-    .select({ ...getTableColumns(detections), taxon: taxa })
+    .select({ ...getTableColumns(detections), taxon: taxonColumns })
     .from(detections)
     .innerJoin(taxa, eq(taxa.id, detections.taxonId))
     .where(among(detections.photoId, photoIds))

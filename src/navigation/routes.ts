@@ -4,15 +4,28 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { PhotoFilter } from '@/types/photoFilter';
+
 export type TabRoutes = {
   Field: undefined;
+  Journal: undefined;
+  LifeList: undefined;
 };
 
 export type Routes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CameraSetup: undefined;
+  PlacePicker: undefined;
+  Trip: { tripId: string; tab?: 'birds' | 'photos' | 'report' | 'coach' };
+  /** Opens on `photoId`, or on the first photo that the filter lists. */
+  Viewer: { filter: PhotoFilter; photoId?: string };
+  /** The burst that `photoId` belongs to. */
+  Compare: { photoId: string; taxonId?: number };
+  Species: { taxonId: number };
+  Import: undefined;
   Settings: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
