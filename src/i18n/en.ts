@@ -5,3 +5,6 @@ export { onboarding } from './en/onboarding';
 export { models } from './en/models';
 export { field } from './en/field';
 export { checks } from './en/checks';
+export { camera } from './en/camera';
+export { cameraGuide } from './en/cameraGuide';
+export { phone } from './en/phone';
