@@ -5,7 +5,7 @@ import { type InstalledPack, MANIFEST_NAME, manifestSchema } from '@/models/mani
 
 export const STARTER_PACK_DIR = resolve(__dirname, '../starter-pack');
 
-function readManifest(folder: string) {
+export function readManifest(folder: string) {
   try {
     return manifestSchema.parse(JSON.parse(readFileSync(join(folder, MANIFEST_NAME), 'utf8')));
   } catch (cause) {

@@ -5,15 +5,14 @@ import type { Endpoint } from '@/ports/sockets';
 import type { Position } from '@/types/geometry';
 
 import { createStandIns, type StandInOptions, type StandIns } from '../standIns/standIns';
+import { DATABASE_NAME } from './dataFolder';
 import { createNodeFiles } from './files';
 import { createNodeInference } from './inference';
+import { LOOPBACK } from './loopback';
 import { readPack } from './pack';
 import { createNodePixels } from './pixels';
 import { createNodeSockets } from './sockets';
 import { createNodeSql } from './sql';
-
-export const LOOPBACK = '127.0.0.1';
-export const DATABASE_NAME = 'pinfeather.db';
 
 export type NodePortsOptions = StandInOptions & {
   /** App storage. It is made if it is missing. */

@@ -1,0 +1,59 @@
+import { Segments } from '@/components/kit/Segments';
+import { SwitchRow } from '@/components/kit/SwitchRow';
+
+import type { SectionProps } from './panelState';
+import { Section, WideRow } from './Section';
+
+export const PHONE_SECTION_ID = 'phone-settings';
+
+const STORAGE = [
+  { value: 'ample', label: 'Plenty' },
+  { value: 'low', label: 'Low' },
+  { value: 'full', label: 'Full' },
+] as const;
+
+const PERMISSIONS = [
+  { value: 'undetermined', label: 'Ask' },
+  { value: 'granted', label: 'Allow' },
+  { value: 'denied', label: 'Deny' },
+  { value: 'blocked', label: 'Never' },
+] as const;
+
+export function PhoneSection({ state: { switches }, set }: SectionProps) {
+  return (
+    <Section id={PHONE_SECTION_ID} title="Phone settings">
+      <SwitchRow
+        testID="panel.hotspot"
+        icon="broadcast-tower"
+        label="Hotspot"
+        value={switches.hotspot}
+        onChange={(hotspot) => set({ hotspot })}
+      />
+      <SwitchRow
+        testID="panel.wifi"
+        icon="wifi"
+        label="Wi-Fi"
+        value={switches.wifi}
+        onChange={(wifi) => set({ wifi })}
+      />
+      <WideRow title="Location permission">
+        <Segments
+          testID="panel.permission"
+          label="Location permission"
+          options={PERMISSIONS}
+          value={switches.permission}
+          onChange={(permission) => set({ permission })}
+        />
+      </WideRow>
+      <WideRow title="Storage">
+        <Segments
+          testID="panel.storage"
+          label="Storage"
+          options={STORAGE}
+          value={switches.storage}
+          onChange={(storage) => set({ storage })}
+        />
+      </WideRow>
+    </Section>
+  );
+}

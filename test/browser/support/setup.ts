@@ -1,0 +1,3 @@
+import { closeBrowser } from './chromium';
+
+afterAll(closeBrowser);

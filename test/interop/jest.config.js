@@ -1,0 +1,7 @@
+/** These tests need curl, Python, ExifTool and xmllint, so `npm test` leaves them out. */
+module.exports = {
+  ...require('../support/jestInNode'),
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/interop/**/*.test.ts'],
+  testTimeout: 90_000,
+};
