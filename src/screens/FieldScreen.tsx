@@ -7,7 +7,6 @@ import { TripButton } from '@/components/field/TripButton';
 import { TripHeading } from '@/components/field/TripHeading';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Loaded } from '@/components/kit/LoadState';
-import { Note } from '@/components/kit/Note';
 import { Screen } from '@/components/kit/Screen';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { t } from '@/i18n/t';
@@ -18,9 +17,6 @@ function OnTrip({ trip }: { trip: Trip }) {
     <>
       <StorageWarning />
       <TripHeading trip={trip} />
-      {trip.startedByPhoto && (
-        <Note testID="field.startedByPhoto" message={t('field.startedByPhoto')} />
-      )}
       <Feed tripId={trip.id} />
     </>
   );

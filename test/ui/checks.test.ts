@@ -31,7 +31,7 @@ test.each<[string, Partial<Facts>, ModelStatus]>([
   ['Ready for photos', {}, { ...HALFWAY, installed: READY.installed }],
   ['Getting models, 50%', {}, HALFWAY],
   ['Hotspot is off', hotspotOff, HALFWAY],
-  ['Hotspot is off +1', { ...hotspotOff, ...lowStorage }, READY],
+  ['Hotspot is off, +1 more', { ...hotspotOff, ...lowStorage }, READY],
   ['No camera yet', { camera: { ...WELL.camera, state: 'neverConnected' } }, READY],
   ['Camera can’t send', { camera: { ...WELL.camera, problem: 'wrongPassword' } }, READY],
 ])('the check line says "%s" for %j', (line, facts, models) => {

@@ -18,7 +18,7 @@ test('a count chooses the plural form and gets separators', () => {
 });
 
 test("a user's text stays text inside a placeholder", () => {
-  expect(t('checks.more', { line: "$& {count} $'", count: 2 })).toBe("$& {count} $' +2");
+  expect(t('checks.more', { line: "$& {count} $'", count: 2 })).toBe("$& {count} $', +2 more");
 });
 
 test('sizes count in thousands and never read 1,000 of a unit', () => {

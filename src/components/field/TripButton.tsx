@@ -5,6 +5,9 @@ import { useToast } from '@/context/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n/t';
 
+/** Start and End share a place, so the second half of a double tap must not undo the first. */
+const outlastDoubleTap = () => new Promise((resolve) => setTimeout(resolve, 400));
+
 export function TripButton({ tripOpen }: { tripOpen: boolean }) {
   const core = useCore();
   const device = useDevice();
@@ -13,12 +16,14 @@ export function TripButton({ tripOpen }: { tripOpen: boolean }) {
   const start = useAction(async () => {
     await core.trips.start();
     device.haptic();
+    await outlastDoubleTap();
   }, t('field.startFailed'));
 
   const end = useAction(async () => {
     await core.trips.end();
     device.haptic();
     toast(t('field.ended'));
+    await outlastDoubleTap();
   }, t('field.endFailed'));
 
   return tripOpen ? (
@@ -29,6 +34,7 @@ export function TripButton({ tripOpen }: { tripOpen: boolean }) {
       icon="stop"
       label={t('field.endTrip')}
       busy={end.busy}
+      disabled={start.busy}
       onPress={end.run}
     />
   ) : (
@@ -38,6 +44,7 @@ export function TripButton({ tripOpen }: { tripOpen: boolean }) {
       icon="play"
       label={t('field.startTrip')}
       busy={start.busy}
+      disabled={end.busy}
       onPress={start.run}
     />
   );

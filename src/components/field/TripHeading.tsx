@@ -29,6 +29,11 @@ export function TripHeading({ trip }: { trip: Trip }) {
         </Text>
         <ScoresWaiting />
       </View>
+      {trip.startedByPhoto && (
+        <Text testID="field.startedByPhoto" variant="caption" tone="soft">
+          {t('field.startedByPhoto')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -12,7 +12,7 @@ const VARIANTS = {
   destructive: { box: 'border-error', tone: 'error' },
 } as const;
 
-const SIZES = { main: 'min-h-14 px-5', regular: 'min-h-12 px-4', compact: 'min-h-12 px-3' };
+const SIZES = { main: 'min-h-14 px-5', regular: 'min-h-12 px-4', compact: 'min-h-12 px-4' };
 
 export type ButtonProps = {
   label: string;

@@ -51,7 +51,10 @@ export function SpeciesRow({
           {!!pills && <View className="flex-row flex-wrap gap-1.5 pt-1.5">{pills}</View>}
         </View>
         {score !== undefined && <Score score={score} />}
-        {right ?? (card.onPress && <Icon name="chevron-right" size={14} tone="hint" />)}
+        {right ??
+          (card.onPress && score === undefined && (
+            <Icon name="chevron-right" size={14} tone="hint" />
+          ))}
       </View>
     </Card>
   );

@@ -28,6 +28,14 @@ export function DawnScene() {
       {[290, 220, 160, 112].map((radius) => (
         <Circle key={radius} cx={160} cy={190} r={radius} fill={ochre[500]} opacity={0.16} />
       ))}
+      <Path
+        d="M250 -8q7 -7 13 1q7 -7 14 -1M278 14q5 -5 9 1q5 -5 10 -1M52 -62q6 -6 11 1q6 -6 12 -1M196 -124q5 -5 9 1q5 -5 10 -1"
+        fill="none"
+        stroke={ochre[400]}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
       <Circle cx={246} cy={172} r={26} fill={palettes.day.gold} />
       <Path
         d="M-400 176H-60C10 152 70 160 130 174S260 176 380 160L720 176V200H-400Z"
@@ -53,7 +61,7 @@ export function DawnScene() {
         strokeWidth={5}
         strokeLinecap="round"
       />
-      <Songbird transform="translate(86 22) scale(1.35)" bare={ochre[900]} />
+      <Songbird transform="translate(86 22) scale(1.35)" bare={ochre[200]} />
       <Path
         d="M76 40V22H94M206 22H224V40M224 130V148H206M94 148H76V130"
         fill="none"

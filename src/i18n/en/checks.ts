@@ -1,6 +1,6 @@
 export const checks = {
   allSet: 'Ready for photos',
-  more: '{line} +{count}',
+  more: '{line}, +{count} more',
   failed: 'The hotspot, camera and storage couldn’t be checked.',
   hotspotOn: 'Hotspot is on',
   'hotspotOn.help': 'Your camera can join this phone.',

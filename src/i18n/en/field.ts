@@ -9,7 +9,7 @@ export const field = {
   waiting: { one: '{count} score waiting', other: '{count} scores waiting' },
   active: 'Active',
   standby: 'Standing by',
-  startedByPhoto: 'A photo arrived with no trip open, so this one started itself.',
+  startedByPhoto: 'This trip started itself when a photo arrived.',
   lowStorage: 'Only {free} is left. New photos still arrive, but free up space soon.',
   fullStorage: 'Only {free} is left, so new photos stay on the camera. Free up space to get them.',
   noTripTitle: 'Ready when the birds are',
