@@ -9,18 +9,19 @@ export const DATABASE_NAME = 'pinfeather.db';
 const PATIENCE_MS = 5000;
 
 /** A connection that nothing refers to would be collected, and its lock with it. */
-const held = new Set<Database.Database>();
+const held = new Map<string, Database.Database>();
 
 /**
  * Takes the folder for the life of this process, or gives false if another has it. The lock is
  * SQLite's, which the system lifts however the process ends.
  */
 export function tryClaimDataFolder(dataDir: string, waitMs = 0): boolean {
+  if (held.has(dataDir)) return true;
   mkdirSync(dataDir, { recursive: true });
   const lock = new Database(join(dataDir, 'in-use.lock'));
   try {
     lock.exec(`pragma busy_timeout = ${waitMs}; pragma journal_mode = memory; begin exclusive`);
-    held.add(lock);
+    held.set(dataDir, lock);
     return true;
   } catch (error) {
     lock.close();
