@@ -1,10 +1,10 @@
-import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 
 import getPort from 'get-port';
 import open from 'open';
 
 import { parseOptions, runCommand, userPath } from './cli/command';
+import { lanAddress } from './fileHost/lanAddress';
 import { startDevHost } from './host/devHost';
 import { startMetro } from './host/expo';
 import { speakingPace } from './host/panelService';
@@ -31,14 +31,6 @@ const OPTIONS = {
   'no-open': { type: 'boolean' },
 } as const;
 
-function localNetworkAddress(): string {
-  const found = Object.values(networkInterfaces())
-    .flat()
-    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
-  if (!found) throw new Error('--lan needs a local network, and this computer is on none.');
-  return found.address;
-}
-
 async function openBrowser(url: string): Promise<void> {
   const { BROWSER, CI, DISPLAY, WAYLAND_DISPLAY, WSL_DISTRO_NAME } = process.env;
   const hasDesktop = process.platform !== 'linux' || DISPLAY || WAYLAND_DISPLAY || WSL_DISTRO_NAME;
@@ -51,7 +43,7 @@ runCommand(USAGE, async (args) => {
   const dataDir = userPath(values.data);
   const hostedPackDir = userPath(values.pack);
   const { speciesCount } = readManifest(hostedPackDir);
-  const address = values.lan ? localNetworkAddress() : LOOPBACK;
+  const address = values.lan ? lanAddress() : LOOPBACK;
   const ftpHost = values.lan ? EVERY_INTERFACE : LOOPBACK;
   claimDataFolder(dataDir);
 

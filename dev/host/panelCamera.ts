@@ -11,12 +11,14 @@ import { isPickedPath } from './fileRoutes';
 
 const BURST_GAP_MS = 100;
 
-/** One frame is soft from a slow shutter, and two just miss, so there is something to cull. */
+const SOFT = { blur: 4.5, shutterS: 1 / 60 };
+
+/** One frame is sharp, one soft and three just miss, so there is something to cull. */
 const BURST: (Look & Exposure)[] = [
-  { drift: -0.012, blur: 1.4 },
-  { drift: -0.006, blur: 0.8 },
+  { drift: -0.012, blur: 2.4 },
+  { drift: -0.006, blur: 1.6 },
   { drift: 0 },
-  { drift: 0.007, blur: 5, shutterS: 1 / 60 },
+  { drift: 0.007, ...SOFT },
   { drift: 0.011, blur: 2 },
 ];
 
@@ -57,6 +59,7 @@ export function createPanelCamera({ app, standIns: { analyzer, clock } }: DevPho
 
   return {
     sendSample: async (sample: SampleName) => send([await expose(sample)]),
+    sendSoft: async (sample: SampleName) => send([await expose(sample, SOFT)]),
     sendBurst: (sample: SampleName) => send(burst(sample)),
     async sendDamaged(sample: SampleName): Promise<void> {
       const { name, bytes } = await expose(sample);

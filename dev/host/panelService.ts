@@ -6,6 +6,7 @@ import { totalBytes } from '@/models/packFiles';
 import type { FileHost } from '../fileHost/fileHost';
 import { readManifest, STARTER_PACK_DIR } from '../node/pack';
 import type { PanelState } from '../panel/panelState';
+import { offeredSamples } from '../samples/offered';
 import type { Voice } from '../standIns/speech';
 import type { DevPhone } from './devPhone';
 import { createPanelCamera } from './panelCamera';
@@ -34,6 +35,8 @@ export function createPanelService(devPhone: DevPhone, fileHost: FileHost, packD
   const { app, standIns } = devPhone;
   const { clock, location, lockCard, speech } = standIns;
   const switches = createSwitches(devPhone, fileHost);
+  const pack = describePack(packDir);
+  const samples = offeredSamples(packDir);
 
   return {
     camera: createPanelCamera(devPhone),
@@ -48,7 +51,8 @@ export function createPanelService(devPhone: DevPhone, fileHost: FileHost, packD
       const { core } = app();
       return {
         switches: await switches.read(),
-        pack: describePack(packDir),
+        pack,
+        samples,
         modelsReady: (await core.models.status()).installed !== null,
         announcing: (await core.settings.get()).announce,
         login: await core.camera.login(),

@@ -48,8 +48,8 @@ export function createSwitches(devPhone: DevPhone, fileHost: FileHost) {
     async set(change: Partial<Switches>): Promise<void> {
       for (const name of Object.keys(setters) as (keyof Switches)[])
         await apply(name, change[name]);
-      // On a phone these are set in another app, so Pinfeather then comes back to the front.
-      phone.wake();
+      // On a phone these two change in another app, after which Pinfeather returns to the front.
+      if (change.storage || change.permission) phone.wake();
     },
   };
 }

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/kit/Touchable';
 import type { Role } from '@/theme';
 
 import { chooseFiles, upload } from '../browser/pickers';
-import { OFFERED_SAMPLES, type SampleName } from '../samples/catalog';
+import type { SampleName } from '../samples/catalog';
 import type { PanelState, SectionProps } from './panelState';
 import { SampleTile } from './SampleTile';
 import { Section } from './Section';
@@ -17,15 +17,17 @@ import { useDroppedFiles } from './useDroppedFiles';
 import { panel } from './usePanel';
 
 const MODES = [
-  { value: 'sendSample', label: 'One shot' },
+  { value: 'sendSample', label: 'Sharp' },
+  { value: 'sendSoft', label: 'Soft' },
   { value: 'sendBurst', label: 'Burst' },
-  { value: 'sendDamaged', label: 'Damaged' },
+  { value: 'sendDamaged', label: 'Broken' },
 ] as const;
 
 type Mode = (typeof MODES)[number]['value'];
 
 const SENDS: Record<Mode, string> = {
   sendSample: 'one shot',
+  sendSoft: 'one shot with too slow a shutter',
   sendBurst: 'five frames, one of them soft',
   sendDamaged: 'a file that is cut short',
 };
@@ -76,7 +78,7 @@ export function CameraSection({ state }: SectionProps) {
           onChange={setMode}
         />
         <View className="-mx-1 flex-row flex-wrap">
-          {OFFERED_SAMPLES.map((name) => (
+          {state.samples.map((name) => (
             <SampleTile key={name} name={name} onPress={() => shoot(name)} />
           ))}
         </View>

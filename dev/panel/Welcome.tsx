@@ -18,14 +18,17 @@ export function Welcome({ state: { pack } }: SectionProps) {
         <Text role="heading" variant="title" className="grow">
           Try Pinfeather
         </Text>
-        <Pill testID="panel.species" tone="gold" label={`Knows ${species} here`} />
+        <Pill
+          testID="panel.species"
+          tone="gold"
+          label={`${pack.starter ? 'Starter pack' : 'Your pack'}: ${species}`}
+        />
       </View>
       <Text>This is the real app. This panel plays the camera and the rest of the phone.</Text>
       <Text variant="detail" tone="soft">
-        Phones download up to {formatBytes(STATED_MODEL_BYTES)} of models, for every bird in the
-        world. Here Download fetches{' '}
-        {pack.starter ? 'the small starter pack' : 'the pack you chose'} ({formatBytes(pack.bytes)},{' '}
-        {species}) from this computer.
+        A phone downloads up to {formatBytes(STATED_MODEL_BYTES)} of models, for birds of the whole
+        world. Here, Download takes only {formatBytes(pack.bytes)}:{' '}
+        {pack.starter ? 'the small starter pack' : 'the pack you chose'}, served from this computer.
       </Text>
     </LeadCard>
   );

@@ -24,7 +24,7 @@ const TWO_COLUMNS_FROM_WIDTH = 1200;
 function PhoneFrame() {
   return (
     <View className="justify-center py-5 pl-8 pr-3">
-      <View className="max-h-[868px] w-[414px] flex-1 rounded-[40px] border-2 border-ochre-600 bg-ochre-900 p-2.5 shadow-2xl">
+      <View className="max-h-[868px] w-[414px] flex-1 rounded-[40px] border-2 border-ochre-600 bg-black p-2.5 shadow-2xl">
         <iframe title="Pinfeather" src={ROUTES.app} className="flex-1 rounded-[28px] border-0" />
       </View>
     </View>

@@ -2,6 +2,7 @@ import type { LocationPermission, LockCard } from '@/ports/phone';
 import type { CameraLogin } from '@/types/camera';
 
 import type { HostFault } from '../fileHost/faults';
+import type { SampleName } from '../samples/catalog';
 
 /** What the visitor can set. */
 export type Switches = {
@@ -19,6 +20,7 @@ export type Switches = {
 export type PanelState = {
   switches: Switches;
   pack: { starter: boolean; speciesCount: number; bytes: number };
+  samples: SampleName[];
   modelsReady: boolean;
   announcing: boolean;
   login: CameraLogin;

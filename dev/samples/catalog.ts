@@ -33,13 +33,3 @@ export const SAMPLES = {
 };
 
 export type SampleName = keyof typeof SAMPLES;
-
-/** The dev panel offers these, which the starter pack gets right. */
-export const OFFERED_SAMPLES = [
-  'common-kingfisher',
-  'purple-heron',
-  'eurasian-nuthatch',
-  'mute-swan',
-  'eurasian-spoonbill',
-  'no-bird-squirrel',
-] as const satisfies SampleName[];

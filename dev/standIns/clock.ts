@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import type { ClockPort } from '@/ports/phone';
 import { HOUR } from '@/utils/time';
 
@@ -61,7 +63,7 @@ export function createStandInClock(options: ClockOptions = {}, changed = () => {
     if (!alarm) return;
     const wait = Math.max(0, alarm.at - now());
     if (wait > 0 && frozenAt !== undefined) return;
-    timer = (setTimeout(() => ringUntil(now()), Math.min(wait, HOUR)) as NodeJS.Timeout).unref();
+    timer = setTimeout(() => ringUntil(now()), Math.min(wait, HOUR)).unref();
   }
 
   return {
