@@ -4,6 +4,8 @@ import { compareCameraFiles } from './cameraFiles';
 import { boxes, falseAlarms, frames } from './finding';
 import { confidence, species } from './naming';
 import { cover, flight } from './poses';
+import { catchlight } from './quality/catchlight';
+import { sharpness } from './quality/sharpness';
 import { type Section, share } from './section';
 import { bursts } from './tracking';
 
@@ -26,6 +28,8 @@ export const SECTIONS = new Map<string, Section>([
   ['confidence', confidence],
   ['flight', flight],
   ['cover', cover],
+  ['sharpness', sharpness],
+  ['catchlight', catchlight],
   ['bursts', bursts],
   ['camera-files', cameraFiles],
 ]);

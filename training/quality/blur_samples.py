@@ -1,11 +1,13 @@
 """Pairs of patches of one bird, each under its own blur, light and noise."""
 
 import math
+from collections import defaultdict
 from dataclasses import dataclass
 
 import numpy as np
 import torch
 from PIL import Image
+from scipy import ndimage
 
 from training.quality.camera import CANVAS, Camera, log_uniform
 from training.quality.heads import Floats, Head, Point
@@ -33,12 +35,34 @@ class Source:
         return np.asarray(patch, np.float32) / 255
 
 
-def load_source(head: Head) -> Source:
+def _load(head: Head) -> Source:
     grey = np.asarray(head.photo.open().convert("L"))
     return Source(head, Image.fromarray(np.pad(grey, BORDER, mode="reflect")))
 
 
-def round_window(radius: float, x: float = 0, y: float = 0) -> Floats:
+def _crispness(source: Source) -> float:
+    """The slope of the head's edges at a fine scale over a coarse one. Fair without noise."""
+    patch = source.cut(source.head.centre, 1, PATCH)
+    window = _round_window(max(10, 0.35 * source.head.side))
+    fine, coarse = (
+        (window * ndimage.gaussian_gradient_magnitude(patch, scale) ** 3).sum()
+        for scale in (0.6, 1.2)
+    )
+    return float(fine / (coarse + 1e-12))
+
+
+def crisp_sources(heads: list[Head]) -> list[Source]:
+    """The sharper half, since a photo that is soft already would belie its label.
+
+    It is chosen within each species, so that plain white and plain black birds keep their place.
+    """
+    by_species = defaultdict(list)
+    for source in sorted(map(_load, heads), key=_crispness):
+        by_species[source.head.photo.labels["classId"]].append(source)
+    return [source for group in by_species.values() for source in group[len(group) // 2 :]]
+
+
+def _round_window(radius: float, x: float = 0, y: float = 0) -> Floats:
     """1 in the middle and 0.5 at `radius`, like the window that the app lays over a head."""
     reach = ((_COLUMNS - x) ** 2 + (_ROWS - y) ** 2) / radius**2
     window: Floats = np.exp2(-np.minimum(reach * reach, 20))
@@ -72,32 +96,43 @@ class BlurSamples:
 
     def _shoot(
         self, canvas: Floats, own_width: float, radius: float, backdrop: Floats
-    ) -> tuple[Floats, Floats, float]:
+    ) -> tuple[Floats, Floats, Floats, float]:
         rng = self.rng
         x, y = (int(shift) for shift in rng.integers(-4, 5, size=2))
         left, top = (CANVAS - PATCH) // 2 - x, (CANVAS - PATCH) // 2 - y
         view = np.s_[top : top + PATCH, left : left + PATCH]
         blurred, added = self.camera.blur(canvas)
-        patch = blurred[view]
-        if radius < 30 and rng.random() < 0.35:
+        patch, window = blurred[view], _round_window(radius, x, y)
+        detail = np.abs(ndimage.laplace(canvas[view])) * window
+        if radius < 30 and rng.random() < 0.4:
             # What lies round the head is in another plane of focus, and must not count.
-            around = canvas if rng.random() < 0.6 else backdrop
-            around = around if rng.random() < 0.6 else self.camera.blur(around)[0]
-            beyond = np.hypot(_COLUMNS - x, _ROWS - y) - radius * rng.uniform(1, 1.5)
+            around = canvas if rng.random() < 0.5 else backdrop
+            around = around if rng.random() < 0.55 else self.camera.blur(around)[0]
+            beyond = np.hypot(_COLUMNS - x, _ROWS - y) - radius * rng.uniform(1.1, 1.6)
+            if rng.random() < 0.4:
+                # The bird's outline runs through the window, and its mask follows it roughly.
+                turn = rng.uniform(0, 2 * math.pi)
+                beyond = (_COLUMNS - x) * math.cos(turn) + (_ROWS - y) * math.sin(turn)
+                beyond -= radius * rng.uniform(0.5, 1)
+                window *= (0.4 - (beyond / radius + rng.normal(0, 0.1)) * 2.5).clip(0.1, 1)
             share = 0.5 + 0.5 * np.tanh(beyond / max(1.5, min(added, 4)))
             patch = patch + share * (around[view] - patch)
+            detail *= 0
         patch, width = self.camera.develop(patch, math.hypot(own_width, added))
-        return patch, round_window(radius, x, y), math.log(width)
+        return patch, window, detail, math.log(width)
 
-    def batch(self, pairs: int) -> tuple[torch.Tensor, torch.Tensor, torch.Tensor]:
-        """Patches, windows and log blur widths. The two of a pair are neighbours."""
+    def batch(self, pairs: int) -> tuple[torch.Tensor, ...]:
+        """Patches, windows, where each had fine detail to lose, and log blur widths.
+
+        The two of a pair are neighbours.
+        """
         scenes = [self._scene() for _ in range(pairs)]
         shots = [
             self._shoot(*scene, backdrop=scenes[index - 1][0])
             for index, scene in enumerate(scenes)
             for _ in range(2)
         ]
-        patches, windows, widths = (
+        patches, windows, details, widths = (
             torch.from_numpy(np.array(column, np.float32)) for column in zip(*shots, strict=True)
         )
-        return patches[:, None], windows[:, None], widths
+        return patches[:, None], windows[:, None], details[:, None], widths

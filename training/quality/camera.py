@@ -113,7 +113,7 @@ class Camera:
             patch = patch.clip(1e-4) ** log_uniform(rng, 0.7, 1.4)
             patch = patch * contrast + rng.random() * (1 - contrast)
         if rng.random() < 0.7:
-            level = log_uniform(rng, 1.2, 30) / 255 * contrast**0.8
+            level = log_uniform(rng, 1, 26) / 255 * contrast**0.8
             noise = self._piece(self.noises, len(patch)) * level
             patch = patch + noise * (1 + rng.uniform(-1.2, 0.8) * (patch - 0.5))
         if rng.random() < 0.06:

@@ -1,23 +1,31 @@
 """A small network that reads the width of blur, in pixels, under a window."""
 
-from collections import defaultdict
 from pathlib import Path
 
-import numpy as np
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
 from training.export import export
-from training.quality.blur_samples import PATCH, BlurSamples, Source, load_source, round_window
+from training.quality.blur_samples import PATCH, BlurSamples, crisp_sources
 from training.quality.fitting import Conv, Fitter, to_grey
 from training.quality.heads import Head
 
-STEPS = 16_000
+STEPS = 10_000
 PAIRS = 24
-#: Many photos are soft already, which their labels would deny. At each of these shares of the
-#: run, the network itself picks the share of photos to go on with.
-SHARPEST_KEPT = {0.08: 0.6, 0.25: 0.45}
+
+
+def _squares(cells: Tensor) -> Tensor:
+    """Averages cells into squares of 16 pixels.
+
+    Strided convolutions centre a cell near its top left corner, so the three cells that start at a
+    square are centred on it.
+    """
+    return functional.avg_pool2d(functional.pad(cells, (0, 1, 0, 1)), 3, stride=2)
+
+
+def _judge(inputs: int) -> nn.Sequential:
+    return nn.Sequential(nn.Conv2d(inputs, 64, 1), nn.ReLU(), nn.Conv2d(64, 1, 1))
 
 
 class BlurNet(nn.Module):
@@ -39,10 +47,11 @@ class BlurNet(nn.Module):
         )
         self.describe = nn.Sequential(nn.Conv2d(48, 64, 1), nn.ReLU())
         self.trust = nn.Conv2d(64, 1, 1)
-        self.judge = nn.Sequential(nn.Conv2d(64, 64, 1), nn.ReLU(), nn.Conv2d(64, 1, 1))
+        self.judge = _judge(64)
+        self.judge_square = _judge(65)
 
-    def cells(self, grey: Tensor, window: Tensor) -> tuple[Tensor, Tensor]:
-        """For each 8x8 pixels: a description of its edges times their weight, and that weight."""
+    def forward(self, grey: Tensor, window: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """The log blur width under the window, and each square's own, with its edges' strength."""
         filters = 8 * (self.filters - self.filters.mean(dim=(2, 3), keepdim=True))
         padded = functional.pad(grey, (2, 2, 2, 2), mode="replicate")
         edges = functional.conv2d(padded, filters, stride=2).relu()
@@ -51,81 +60,67 @@ class BlurNet(nn.Module):
         strength = ((features * features).mean(dim=1, keepdim=True) + 1e-10).sqrt()
         described = self.describe(features / strength)
         weight = strength * self.trust(described).sigmoid() * functional.avg_pool2d(window, 4)
-        return described * weight, weight + 1e-9
-
-    def overall(self, weighted: Tensor, weight: Tensor) -> Tensor:
-        pooled = weighted.mean(dim=(2, 3), keepdim=True) / weight.mean(dim=(2, 3), keepdim=True)
-        log_width: Tensor = self.judge(pooled)
-        return log_width.flatten()
-
-    def forward(self, grey: Tensor, window: Tensor) -> Tensor:
-        return self.overall(*self.cells(grey, window))
+        weighted, weight = described * weight, weight + 1e-9
+        overall = weighted.mean(dim=(2, 3), keepdim=True) / weight.mean(dim=(2, 3), keepdim=True)
+        # In so few pixels only its strength tells fine plumage from noise.
+        evidence = _squares(strength)
+        squares = torch.cat([_squares(weighted) / _squares(weight), (evidence + 1e-4).log()], dim=1)
+        return self.judge(overall).flatten(), self.judge_square(squares), evidence
 
 
 class SharpnessGraph(nn.Module):
-    """From bytes and a coarse window: the blur width, and width and evidence per 16x16 pixels."""
+    """Takes bytes and a coarse window. Gives the blur width under the window, and for each square
+    its own width, that of the strongest edges nearby, and the strength of its edges.
+    """
 
     def __init__(self, net: BlurNet) -> None:
         super().__init__()
         self.net = net
-        # Evidence is given in grey levels: the height of a crisp edge that would weigh as much.
+        # Evidence is given in grey levels: the height of a crisp edge that would be as strong.
         step = torch.special.ndtr((torch.arange(PATCH) - PATCH / 2) / 0.6) / 255
         with torch.no_grad():
-            weight = net.cells(step.expand(1, 1, PATCH, PATCH), torch.ones(1, 1, 2, 2))[1]
-        self.unit = float(self._nearby(weight).max())
+            self.unit = float(net(step.expand(1, 1, PATCH, PATCH), torch.ones(1, 1, 2, 2))[2].max())
 
-    @staticmethod
-    def _nearby(cells: Tensor) -> Tensor:
-        # Strided convolutions centre a cell near its top left corner, so three cells starting
-        # at a square are centred on it.
-        return functional.avg_pool2d(functional.pad(cells, (0, 1, 0, 1)), 3, stride=2)
-
-    def forward(self, rgb: Tensor, window: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        weighted, weight = self.net.cells(to_grey(rgb), window[None, None])
-        evidence = self._nearby(weight)
-        widths = self.net.judge(self._nearby(weighted) / evidence).exp()
-        return self.net.overall(weighted, weight).exp(), widths[0, 0], evidence[0, 0] / self.unit
+    def forward(self, rgb: Tensor, window: Tensor) -> tuple[Tensor, ...]:
+        overall, squares, evidence = self.net(to_grey(rgb), window[None, None])
+        evidence = evidence / self.unit
+        bell = torch.exp(-(torch.arange(-4.0, 5.0) ** 2) / 3)
+        weight = evidence * evidence * evidence + 1e-3
+        weighted, total = (
+            functional.conv2d(plane, torch.outer(bell, bell)[None, None], padding=4)[0, 0]
+            for plane in (squares * weight, weight)
+        )
+        return overall.exp(), squares[0, 0].exp(), (weighted / total).exp(), evidence[0, 0]
 
 
-@torch.no_grad()
-def _sharpest(net: BlurNet, sources: list[Source], share: float) -> list[Source]:
-    """Chosen within each species, so that plain white and plain black birds keep their place."""
-
-    def blur_of(source: Source) -> float:
-        patch = source.cut(source.head.centre, 1, PATCH)
-        planes = torch.from_numpy(np.stack([patch, round_window(max(10, source.head.side * 0.35))]))
-        return float(net(*planes[:, None, None]))
-
-    by_species = defaultdict(list)
-    for source in sorted(sources, key=blur_of):
-        by_species[source.head.photo.labels["classId"]].append(source)
-    return [s for group in by_species.values() for s in group[: round(len(group) * share)]]
+def _cost(error: Tensor) -> Tensor:
+    return functional.smooth_l1_loss(error, torch.zeros_like(error), reduction="none", beta=0.1)
 
 
 def fit_sharpness(heads: list[Head], steps: int = STEPS) -> BlurNet:
     torch.manual_seed(0)
-    sources = [load_source(head) for head in heads]
-    samples = BlurSamples(sources, seed=0)
+    samples = BlurSamples(crisp_sources(heads), seed=0)
     net = BlurNet()
     fitter = Fitter(net, steps)
-    picks = {round(at * steps): share for at, share in SHARPEST_KEPT.items()}
-    recent = 0.0
+    recent = torch.zeros(3)
     for step in range(steps):
-        if step in picks:
-            samples.sources = _sharpest(net, sources, picks[step])
-        patches, windows, widths = samples.batch(PAIRS)
-        error = net(patches, windows) - widths
-        alone = functional.smooth_l1_loss(error, torch.zeros_like(error), beta=0.05)
+        patches, windows, details, widths = samples.batch(PAIRS)
+        overall, squares, _ = net(patches, windows)
+        error = overall - widths
         # Frames of a burst are ranked against each other, so their errors must agree.
-        paired = functional.smooth_l1_loss(error[0::2], error[1::2], beta=0.05)
-        fitter.step(alone + paired)
-        recent += (alone.item() - recent) / 50
+        paired = _cost(error[0::2] - error[1::2]).mean()
+        # A square that was smooth before the blur says nothing about it.
+        counts = (functional.avg_pool2d(details, 16) / 0.04).clamp(max=1) ** 2
+        local = (_cost(squares - widths.view(-1, 1, 1, 1)) * counts).sum() / counts.sum()
+        terms = torch.stack([_cost(error).mean(), paired / 2, local / 2])
+        fitter.step(terms.sum())
+        recent += (terms.detach() - recent) / 50
         if step % 250 == 249:
-            print(f"sharpness: step {step + 1} of {steps}, loss {recent:.3f}", flush=True)
+            print(f"sharpness: step {step + 1} of {steps}, losses {recent.numpy()}", flush=True)
     return net
 
 
 def export_sharpness(net: BlurNet, path: Path) -> None:
     inputs = {"rgb": torch.zeros(96, 128, 3, dtype=torch.uint8), "window": torch.ones(12, 16)}
-    outputs = ["blur", "cellBlur", "cellEvidence"]
+    outputs = ["blur", "cellBlur", "nearbyBlur", "cellEvidence"]
     export(SharpnessGraph(net), path, inputs, outputs, {name: [0, 1] for name in inputs})

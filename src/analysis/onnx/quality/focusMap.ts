@@ -16,7 +16,7 @@ const MARGIN = 0.22;
 const SHRINK_WIDTH = 0.5;
 const LEAST_SOFT_WIDTH = 0.7;
 /** In grey levels. */
-const FAINTEST_EDGE = 2;
+const FAINTEST_EDGE = 6;
 
 /** The bird and what lies round it, in whole cells. A small bird is not enlarged. */
 export function cutSurroundings(picture: Picture, box: Box): Promise<View> {
@@ -62,10 +62,13 @@ export function focusMapOf(
   const onHead = widthUnder(gridOver(view.box, columns, rows, head.target.weightAt), reading);
   const surplus = onHead ** 2 - (head.softness * softWidth) ** 2;
   const fromShrinking = clamp(surplus, 0, SHRINK_WIDTH ** 2);
-  const focus = Array.from(reading.cellWidths, (width, cell) => {
-    if ((reading.cellEvidence[cell] ?? 0) < FAINTEST_EDGE) return -1;
-    const own = Math.sqrt(Math.max(0, width ** 2 - fromShrinking));
-    return Math.round(100 * sharpnessOf(own / softWidth));
+  const focusAt = (width = 0) =>
+    Math.round(100 * sharpnessOf(Math.sqrt(Math.max(0, width ** 2 - fromShrinking)) / softWidth));
+  const focus = Array.from(reading.cellEvidence, (evidence, cell) => {
+    if (evidence < FAINTEST_EDGE) return -1;
+    // Smooth plumage looks like blur, so on the bird the nearest real edges decide.
+    const onBird = (mask.values[cell] ?? 0) >= 0.3;
+    return focusAt((onBird ? reading.nearbyWidths : reading.cellWidths)[cell]);
   });
   const percents = Array.from(mask.values, (value) => Math.round(100 * value));
   return { box: view.box, columns, rows, focus, mask: percents };

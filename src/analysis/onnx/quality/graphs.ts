@@ -20,6 +20,8 @@ export type BlurReading = {
   /** Standard deviation of the blur under the window, in the view's pixels. */
   width: number;
   cellWidths: Float32Array;
+  /** For each cell, the width at the strongest edges within a few cells of it. */
+  nearbyWidths: Float32Array;
   /** How strong each cell's edges are, in grey levels. */
   cellEvidence: Float32Array;
 };
@@ -48,6 +50,7 @@ export async function openQualityGraphs(models: PackModels): Promise<QualityGrap
       return {
         width: only(floats(result, 'blur')),
         cellWidths: floats(result, 'cellBlur'),
+        nearbyWidths: floats(result, 'nearbyBlur'),
         cellEvidence: floats(result, 'cellEvidence'),
       };
     },
