@@ -33,6 +33,8 @@ const answerPlainly: ErrorRequestHandler = (error: { status?: number }, _, respo
 /** Serves the web app, the bridge and the data folder, to this computer only. */
 export async function startServer({ port = 0, dataDir, web, services }: ServerOptions) {
   const bundler = 'bundlerUrl' in web ? createProxyServer({ target: web.bundlerUrl }) : null;
+  // A tab that closes resets its hot-reload socket, which the proxy would otherwise throw for.
+  bundler?.on('error', () => {});
   const bridges = new WebSocketServer({ noServer: true });
   const sockets = new Set<Socket>();
 

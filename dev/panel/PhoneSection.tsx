@@ -54,6 +54,14 @@ export function PhoneSection({ state: { switches }, set }: SectionProps) {
           onChange={(storage) => set({ storage })}
         />
       </WideRow>
+      <SwitchRow
+        testID="panel.oldPhone"
+        icon="mobile-alt"
+        label="Older phone"
+        detail="It cannot run the models. Switching restarts the app."
+        value={switches.oldPhone}
+        onChange={(oldPhone) => set({ oldPhone })}
+      />
     </Section>
   );
 }

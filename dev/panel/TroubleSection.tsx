@@ -38,14 +38,6 @@ export function TroubleSection({ state: { switches }, set, onRestart }: Props) {
         </View>
       </WideRow>
       <SwitchRow
-        testID="panel.oldPhone"
-        icon="mobile-alt"
-        label="Older phone"
-        detail="It cannot run the models. Switching restarts the app."
-        value={switches.oldPhone}
-        onChange={(oldPhone) => set({ oldPhone })}
-      />
-      <SwitchRow
         testID="panel.fixedAnalyzer"
         icon="flask"
         label="Fixed analyzer"

@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import type { ClockPort } from '@/ports/phone';
 import { HOUR } from '@/utils/time';
 
@@ -63,7 +61,9 @@ export function createStandInClock(options: ClockOptions = {}, changed = () => {
     if (!alarm) return;
     const wait = Math.max(0, alarm.at - now());
     if (wait > 0 && frozenAt !== undefined) return;
-    timer = setTimeout(() => ringUntil(now()), Math.min(wait, HOUR)).unref();
+    // The browser's types, which the screens need, hide that Node's timer is an object.
+    timer = setTimeout(() => ringUntil(now()), Math.min(wait, HOUR)) as unknown as NodeJS.Timeout;
+    timer.unref();
   }
 
   return {

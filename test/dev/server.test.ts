@@ -1,17 +1,18 @@
 import { once } from 'node:events';
 import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { type IncomingMessage, request, type RequestOptions } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import NodeSocket from 'ws';
+import NodeSocket, { WebSocketServer } from 'ws';
 
 import { connectBridge } from '../../dev/bridge/client';
 import { startServer } from '../../dev/host/server';
 import { createSignal } from '../../dev/standIns/signal';
 import { afterTest, scratchFolder } from '../support/cleanups';
 
-async function start() {
+async function start(bundlerUrl?: string) {
   const home = scratchFolder();
   const dataDir = join(home, '.data');
   mkdirSync(dataDir);
@@ -27,7 +28,7 @@ async function start() {
       wait: () => new Promise(() => {}),
     },
   };
-  const web = { folder: join(home, 'web') };
+  const web = bundlerUrl ? { bundlerUrl } : { folder: join(home, 'web') };
   const server = await startServer({ dataDir, web, services: async () => ({ birds }) });
   afterTest(server.close);
 
@@ -105,4 +106,21 @@ test('an upload keeps its folders and modified time, and cannot leave its place'
     expect(await put(climbing)).toMatchObject({ status: 400 });
   }
   expect(readdirSync(home)).toEqual(['.data', 'outside.txt']);
+});
+
+test('a tab that closes abruptly does not bring the host down', async () => {
+  const metro = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  afterTest(() => metro.close());
+  await once(metro, 'listening');
+  const { server, ask } = await start(`http://127.0.0.1:${(metro.address() as AddressInfo).port}`);
+
+  const tab = new NodeSocket(`${server.url}/hot`);
+  const [[atMetro], [response]] = await Promise.all([
+    once(metro, 'connection'),
+    once(tab, 'upgrade'),
+  ]);
+  (response as IncomingMessage).socket.resetAndDestroy();
+  await once(atMetro as NodeSocket, 'close');
+
+  expect(await ask('/files/inside.txt')).toMatchObject({ status: 200 });
 });
