@@ -18,6 +18,8 @@ CREATE TABLE `detections` (
 	`softCause` text NOT NULL,
 	`trackId` text,
 	`corrected` integer DEFAULT false NOT NULL,
+	`confirmed` integer DEFAULT false NOT NULL,
+	`dismissed` integer DEFAULT false NOT NULL,
 	`cropPath` text,
 	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`taxonId`) REFERENCES `taxa`(`id`) ON UPDATE no action ON DELETE no action
@@ -28,8 +30,43 @@ CREATE INDEX `detectionsByTaxon` ON `detections` (`taxonId`);--> statement-break
 CREATE INDEX `detectionsByTrack` ON `detections` (`trackId`,`taxonId`);--> statement-breakpoint
 CREATE TABLE `focusMaps` (
 	`detectionId` text PRIMARY KEY NOT NULL,
+	`photoId` text NOT NULL,
 	`map` text NOT NULL,
-	FOREIGN KEY (`detectionId`) REFERENCES `detections`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `focusMapsByPhoto` ON `focusMaps` (`photoId`);--> statement-breakpoint
+CREATE TABLE `notBirds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`photoId` text NOT NULL,
+	`position` integer NOT NULL,
+	`bbox` text NOT NULL,
+	`headBox` text,
+	`taxonId` integer NOT NULL,
+	`confidence` real NOT NULL,
+	`candidates` text NOT NULL,
+	`inFlight` integer DEFAULT false NOT NULL,
+	`score` integer,
+	`merit` integer NOT NULL,
+	`sharpness` real NOT NULL,
+	`headHidden` integer DEFAULT false NOT NULL,
+	`occluded` integer DEFAULT false NOT NULL,
+	`catchlight` integer DEFAULT false NOT NULL,
+	`separation` real,
+	`softCause` text NOT NULL,
+	`trackId` text,
+	`corrected` integer DEFAULT false NOT NULL,
+	`confirmed` integer DEFAULT false NOT NULL,
+	`dismissed` integer DEFAULT false NOT NULL,
+	`cropPath` text,
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`taxonId`) REFERENCES `taxa`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `notBirdsByPhoto` ON `notBirds` (`photoId`);--> statement-breakpoint
+CREATE TABLE `discards` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`path` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `lifeEntries` (
@@ -47,12 +84,11 @@ CREATE TABLE `tripFirsts` (
 	`kind` text NOT NULL,
 	`photoId` text NOT NULL,
 	PRIMARY KEY(`tripId`, `taxonId`),
-	FOREIGN KEY (`tripId`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`taxonId`) REFERENCES `taxa`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`tripId`,`taxonId`) REFERENCES `sightings`(`tripId`,`taxonId`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `firstsByTaxon` ON `tripFirsts` (`taxonId`);--> statement-breakpoint
+CREATE INDEX `firstsByTaxon` ON `tripFirsts` (`taxonId`,`kind`);--> statement-breakpoint
 CREATE INDEX `firstsByPhoto` ON `tripFirsts` (`photoId`);--> statement-breakpoint
 CREATE TABLE `importJobs` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -137,6 +173,11 @@ CREATE TABLE `places` (
 	`lon` real NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `seenBefore` (
+	`taxonId` integer PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`taxonId`) REFERENCES `taxa`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `installFacts` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -147,6 +188,50 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `appearances` (
+	`photoId` text NOT NULL,
+	`taxonId` integer NOT NULL,
+	`detectionId` text NOT NULL,
+	`tripId` text NOT NULL,
+	`takenAt` integer NOT NULL,
+	`stem` text NOT NULL,
+	`year` integer NOT NULL,
+	`rejected` integer DEFAULT false NOT NULL,
+	`score` integer,
+	`merit` integer NOT NULL,
+	`ledger` text,
+	`counted` integer DEFAULT false NOT NULL,
+	`sure` integer DEFAULT false NOT NULL,
+	`confirmed` integer DEFAULT false NOT NULL,
+	`dismissed` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`photoId`, `taxonId`),
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `appearancesByTime` ON `appearances` (`tripId`,`taxonId`,counted desc,`takenAt`,`stem`,`sure`);--> statement-breakpoint
+CREATE INDEX `appearancesByScore` ON `appearances` (`taxonId`,`tripId`,`dismissed`,`rejected`,score desc,merit desc,`takenAt`,`stem`);--> statement-breakpoint
+CREATE INDEX `appearancesByYear` ON `appearances` (`taxonId`,`ledger`,`year`,`takenAt`,`stem`);--> statement-breakpoint
+CREATE INDEX `appearancesConfirmed` ON `appearances` (`tripId`,`taxonId`,`confirmed`) WHERE confirmed = 1;--> statement-breakpoint
+CREATE TABLE `sightings` (
+	`tripId` text NOT NULL,
+	`taxonId` integer NOT NULL,
+	`isDemo` integer DEFAULT false NOT NULL,
+	`frames` integer NOT NULL,
+	`firstAt` integer NOT NULL,
+	`firstPhotoId` text NOT NULL,
+	`bestPhotoId` text NOT NULL,
+	`bestDetectionId` text NOT NULL,
+	`bestScore` integer,
+	`allRejected` integer DEFAULT false NOT NULL,
+	`counted` integer DEFAULT false NOT NULL,
+	`sure` integer DEFAULT false NOT NULL,
+	`confirmed` integer DEFAULT false NOT NULL,
+	`dismissed` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`tripId`, `taxonId`),
+	FOREIGN KEY (`tripId`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sightingsByTaxon` ON `sightings` (`taxonId`,`isDemo`,counted desc,`allRejected`,bestScore desc,`firstAt`);--> statement-breakpoint
 CREATE TABLE `ebirdForms` (
 	`taxonId` integer NOT NULL,
 	`code` text NOT NULL,
