@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
+const hermesRules = require('./scripts/hermesRules');
+
 const standIns = {
   regex: '(^|/)(dev|test)/|^node:',
   message: 'The app ships without dev/, test/ and Node.',
@@ -56,6 +58,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['src/**'], rules: { 'import/no-default-export': 'error' } },
+  { files: ['index.ts', 'App.tsx', '{src,modules}/**/*.{ts,tsx}'], rules: hermesRules },
   forbid(['src/**/*.ts'], standIns, phoneLibraries, react),
   forbid(['src/rules/**/*.ts'], standIns, phoneLibraries, react, impure),
   forbid(

@@ -2,12 +2,13 @@ const inNode = require('./test/support/jestInNode');
 
 module.exports = {
   testTimeout: 90_000,
+  globalSetup: './scripts/applyPatches.js',
   projects: [
     {
       ...inNode,
       displayName: 'core',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/test/(browser|phone|interop)/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(browser|phone|contracts|interop)/'],
     },
     {
       ...inNode,
@@ -16,5 +17,6 @@ module.exports = {
       globalSetup: '<rootDir>/test/browser/support/buildWebApp.ts',
       setupFilesAfterEnv: [...inNode.setupFilesAfterEnv, '<rootDir>/test/browser/support/setup.ts'],
     },
+    ...require('./test/phone/jestProjects'),
   ],
 };

@@ -28,13 +28,13 @@ function describe(entry: Entry, path: string): FileInfo {
 }
 
 async function listUnsorted(path: string): Promise<FileInfo[]> {
+  const folder = new Directory(uriOf(path));
+  // Android lists a missing folder as empty.
+  if (!folder.exists) throw new Error(`There is no folder at ${path}.`);
   // The library blocks on several queries a file, and knows a camera's files only by number.
   if (path.startsWith('content:') && phoneExtras?.listDocuments) {
     return phoneExtras.listDocuments(path);
   }
-  const folder = new Directory(uriOf(path));
-  // Android lists a missing folder as empty.
-  if (!folder.exists) throw new Error(`There is no folder at ${path}.`);
   const pathOf = (entry: Entry) =>
     Paths.isAbsolute(path) ? entry.uri : [path, entry.name].filter(Boolean).join('/');
   return folder.list().map((entry) => describe(entry, pathOf(entry)));
