@@ -2,12 +2,17 @@ import { createPackAnalyzer } from '@/analysis/packAnalyzer';
 import { createAnalysisQueue } from '@/analysis/queue';
 import { createSaveFindings } from '@/analysis/saveFindings';
 import { createCameraService } from '@/camera/cameraService';
+import { createMarkService } from '@/culling/markService';
+import { createNameService } from '@/culling/nameService';
 import { createFieldService } from '@/field/fieldService';
+import { createFirstsService } from '@/firsts/firstsService';
 import { createImportService } from '@/imports/importService';
 import { createModelService } from '@/models/modelService';
 import { createIntake } from '@/photos/intake';
 import { createPhotoService } from '@/photos/photoService';
 import type { CorePorts } from '@/ports/core';
+import { createRemovalService } from '@/removal/removalService';
+import { createSweeper } from '@/removal/sweeper';
 import { openServiceContext } from '@/serviceContext';
 import { createTaxaService } from '@/taxa/taxaService';
 import { createFiling } from '@/trips/filing';
@@ -27,6 +32,7 @@ export async function createCore(ports: CorePorts) {
   const taxa = await createTaxaService(context);
   const models = await createModelService(context);
   const trips = createTripService(context);
+  const sweeper = createSweeper(context);
 
   const packAnalyzer = createPackAnalyzer(ports, {
     installed: models.installed,
@@ -67,12 +73,17 @@ export async function createCore(ports: CorePorts) {
     trips: trips.api,
     photos: createPhotoService(context).api,
     imports: imports.api,
+    firsts: createFirstsService(context).api,
+    marks: createMarkService(context).api,
+    names: createNameService(context).api,
+    removal: createRemovalService(context, sweeper).api,
   };
 
   /** Resolves when every photo that has come in is filed and, where it can be, analysed. */
   async function idle(): Promise<void> {
     await intake.idle();
     await queue.idle();
+    await sweeper.idle();
   }
 
   return { core, idle, close };

@@ -1,11 +1,10 @@
-import { and, between, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import { assignBursts, BURST_GAP_MS } from '@/rules/bursts';
-import { groupBy } from '@/utils/collections';
 
 import type { Db } from './database';
 import { captureOrder } from './photos';
-import { among, built } from './queryTools';
+import { amongListed, built } from './queryTools';
 import { detections } from './schema/detections';
 import { photos } from './schema/photos';
 
@@ -24,6 +23,9 @@ const framesQuery = built((db) => {
     .from(photos)
     .where(inSpan)
     .union(db.select({ id: photos.id }).from(photos).where(inArray(photos.burstId, touched)));
+  // A photo that has just moved still has its old burst's id. The plus keeps SQLite from walking the
+  // whole trip for this test.
+  const stillInTrip = sql`+${photos.tripId} = ${sql.placeholder('tripId')}`;
   return db
     .select({
       id: photos.id,
@@ -36,7 +38,7 @@ const framesQuery = built((db) => {
     })
     .from(photos)
     .leftJoin(detections, eq(detections.photoId, photos.id))
-    .where(and(inArray(photos.id, ids), isNotNull(photos.cameraTime)))
+    .where(and(inArray(photos.id, ids), stillInTrip, isNotNull(photos.cameraTime)))
     .groupBy(photos.id)
     .orderBy(...captureOrder)
     .prepare();
@@ -52,8 +54,51 @@ export async function recomputeBursts(db: Db, { tripId, from, to }: TripSpan): P
   const bursts = assignBursts(frames);
   const burstOf = (frame: { id: string }) => bursts.get(frame.id) ?? null;
   const moved = frames.filter((frame) => frame.burstId !== burstOf(frame));
-  for (const [burstId, members] of groupBy(moved, burstOf)) {
-    const ids = members.map((frame) => frame.id);
-    await db.update(photos).set({ burstId }).where(among(photos.id, ids));
-  }
+  if (moved.length === 0) return;
+  const changes = JSON.stringify(moved.map((frame) => [frame.id, burstOf(frame)]));
+  await db.run(sql`
+    update photos set burstId = change.value ->> 1
+    from json_each(${changes}) change where photos.id = change.value ->> 0`);
+}
+
+/** The frame itself, and the first frame of every burst or lone frame that it links to. */
+const leadersQuery = built((db) =>
+  db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(
+      sql`id in (
+        select coalesce(near.burstId, near.id)
+        from photos frame
+        cross join appearances own on own.photoId = frame.id
+        cross join photos near on near.tripId = frame.tripId
+          and near.takenAt > frame.takenAt - ${BURST_GAP_MS}
+          and near.takenAt < frame.takenAt + ${BURST_GAP_MS}
+        cross join appearances shared on shared.photoId = near.id and shared.taxonId = own.taxonId
+        where frame.id = ${sql.placeholder('photoId')}
+          and frame.cameraTime not null and near.cameraTime not null)`,
+    )
+    .orderBy(...captureOrder)
+    .prepare(),
+);
+
+const mergeQuery = built((db) => {
+  const burstId = sql.placeholder('burstId');
+  return db
+    .update(photos)
+    .set({ burstId: sql`${burstId}` })
+    .where(
+      or(
+        and(eq(photos.id, burstId), sql`+${photos.burstId} is null`),
+        amongListed(photos.id, 'others'),
+        amongListed(photos.burstId, 'others'),
+      ),
+    )
+    .prepare();
+});
+
+/** A new frame can split no burst, so its neighbours decide, however long their bursts are. */
+export async function joinBursts(db: Db, photoId: string): Promise<void> {
+  const [burstId, ...others] = (await leadersQuery(db).all({ photoId })).map(({ id }) => id);
+  if (others.length > 0) await mergeQuery(db).run({ burstId, others: JSON.stringify(others) });
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 
 import type { Db } from './database';
 
@@ -15,4 +15,16 @@ export function built<Query>(build: (db: Db) => Query): (db: Db) => Query {
     queries.set(db, query);
     return query;
   };
+}
+
+/** `among` for a `built` query: the list comes as JSON in the placeholder `name`. */
+export function amongListed(column: SQLWrapper, name: string): SQL {
+  return sql`${column} in (select value from json_each(${sql.placeholder(name)}))`;
+}
+
+/** For `insert(table).select(…)`: any number of whole rows, as JSON in the placeholder `rows`. */
+export function listedRows(table: Table): SQL {
+  const fields = Object.keys(getTableColumns(table)).map((name) => `value ->> '${name}'`);
+  // Without a `where`, SQLite would read an `on conflict` that follows as part of a join.
+  return sql`select ${sql.raw(fields.join())} from json_each(${sql.placeholder('rows')}) where true`;
 }

@@ -13,6 +13,8 @@ export type AnalysisState = 'pending' | 'analyzing' | 'done' | 'failed' | 'unsup
 export const MARKS = ['none', 'pick', 'flag', 'reject'] as const;
 export type Mark = (typeof MARKS)[number];
 
+export type MarkChange = { photoId: string; mark: Mark };
+
 /** Why a photo is failed. */
 export type PhotoError =
   'empty' | 'truncated' | 'unreadable' | 'noPreview' | 'interrupted' | 'analysisFailed';
@@ -40,6 +42,10 @@ export type Detection = {
   neededShutterS: number;
   /** The user set the name. */
   corrected: boolean;
+  /** The user confirmed a lifer on this bird. */
+  confirmed: boolean;
+  /** Its species was dismissed, so it stays out of firsts, cards, checklists and keywords. */
+  dismissed: boolean;
   /** A square thumbnail of the bird. */
   cropPath: string | null;
 };
