@@ -158,6 +158,7 @@ CREATE INDEX `photosByArrival` ON `photos` (`tripId`,`arrivedAt`);--> statement-
 CREATE INDEX `photosByExposure` ON `photos` (`stem`,`cameraTime`);--> statement-breakpoint
 CREATE INDEX `photosByBurst` ON `photos` (`burstId`);--> statement-breakpoint
 CREATE INDEX `photosInQueue` ON `photos` (`analysisState`,liveGroup desc,`takenAt`,`stem`);--> statement-breakpoint
+CREATE INDEX `photosPicked` ON `photos` (`tripId`,`mark`) WHERE mark = 'pick';--> statement-breakpoint
 CREATE INDEX `photosWithoutThumb` ON `photos` (`arrivedAt`) WHERE thumbPath is null;--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`id` text PRIMARY KEY NOT NULL,

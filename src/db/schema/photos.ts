@@ -53,6 +53,9 @@ export const photos = sqliteTable(
     index('photosByExposure').on(t.stem, t.cameraTime),
     index('photosByBurst').on(t.burstId),
     index('photosInQueue').on(t.analysisState, sql`liveGroup desc`, t.takenAt, t.stem),
+    index('photosPicked')
+      .on(t.tripId, t.mark)
+      .where(sql`mark = 'pick'`),
     index('photosWithoutThumb')
       .on(t.arrivedAt)
       .where(sql`thumbPath is null`),
