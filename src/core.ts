@@ -1,15 +1,21 @@
 import { createPackAnalyzer } from '@/analysis/packAnalyzer';
 import { createAnalysisQueue } from '@/analysis/queue';
+import { createReanalysis } from '@/analysis/reanalysis';
 import { createSaveFindings } from '@/analysis/saveFindings';
 import { createCameraService } from '@/camera/cameraService';
+import { createLockedReceiving } from '@/camera/lockedReceiving';
 import { createMarkService } from '@/culling/markService';
 import { createNameService } from '@/culling/nameService';
 import { createFieldService } from '@/field/fieldService';
 import { createFirstsService } from '@/firsts/firstsService';
+import { createNewsDesk } from '@/firsts/news';
 import { createImportService } from '@/imports/importService';
+import { createJournalService } from '@/journal/journalService';
 import { createModelService } from '@/models/modelService';
 import { createIntake } from '@/photos/intake';
 import { createPhotoService } from '@/photos/photoService';
+import { createAnnouncer } from '@/pocket/announcer';
+import { createLockCard } from '@/pocket/lockCard';
 import type { CorePorts } from '@/ports/core';
 import { createRemovalService } from '@/removal/removalService';
 import { createSweeper } from '@/removal/sweeper';
@@ -33,6 +39,8 @@ export async function createCore(ports: CorePorts) {
   const models = await createModelService(context);
   const trips = createTripService(context);
   const sweeper = createSweeper(context);
+  const announcer = createAnnouncer(context);
+  const report = createNewsDesk(events, announcer.hear);
 
   const packAnalyzer = createPackAnalyzer(ports, {
     installed: models.installed,
@@ -41,7 +49,7 @@ export async function createCore(ports: CorePorts) {
   const queue = createAnalysisQueue(context, {
     analyzer: ports.wrapAnalyzer?.(packAnalyzer) ?? packAnalyzer,
     hasModels: () => models.installed() !== null,
-    saveFindings: createSaveFindings(context),
+    saveFindings: createSaveFindings(context, { sweeper, report }),
   });
 
   const intake = await createIntake(context, createFiling(context));
@@ -50,6 +58,10 @@ export async function createCore(ports: CorePorts) {
   const field = createFieldService(context, {
     cameraStatus: camera.status,
     skippedUploads: intake.skippedUploads,
+  });
+  const lockCard = createLockCard(context, {
+    openTrip: trips.api.open,
+    cameraStatus: camera.status,
   });
 
   context.onClose(ports.network.onChange(() => events.changed('network')));
@@ -69,10 +81,13 @@ export async function createCore(ports: CorePorts) {
     models: models.api,
     taxa: taxa.api,
     camera: camera.api,
+    lockedReceiving: createLockedReceiving(context).api,
     field: field.api,
     trips: trips.api,
     photos: createPhotoService(context).api,
     imports: imports.api,
+    journal: createJournalService(context).api,
+    analysis: createReanalysis(context).api,
     firsts: createFirstsService(context).api,
     marks: createMarkService(context).api,
     names: createNameService(context).api,
@@ -83,7 +98,7 @@ export async function createCore(ports: CorePorts) {
   async function idle(): Promise<void> {
     await intake.idle();
     await queue.idle();
-    await sweeper.idle();
+    await Promise.all([sweeper.idle(), announcer.idle(), lockCard.idle()]);
   }
 
   return { core, idle, close };

@@ -4,9 +4,10 @@ import type { Photo } from '@/types/photo';
 import { t } from './t';
 
 type Facts = Pick<Photo, 'analysisState' | 'error' | 'detections'>;
+type Named = Pick<Photo, 'analysisState'> & { detections: { commonName: string }[] };
 
 /** The main bird's name, or how the photo stands when it has none. */
-export function photoTitle({ analysisState, detections }: Facts): string {
+export function photoTitle({ analysisState, detections }: Named): string {
   if (analysisState !== 'done') return t(`photo.state.${analysisState}`);
   return detections[0]?.commonName ?? t('photo.noBird');
 }

@@ -1,7 +1,14 @@
 import type { SoftCause } from './detection';
 import type { Mark } from './photo';
 
-/** Which photos a grid lists and the viewer swipes through. Every condition given must hold. */
+/** Why a photo shows no bird. */
+export const BIRDLESS_KINDS = ['waiting', 'failed', 'unsupported', 'noBird'] as const;
+export type Birdless = (typeof BIRDLESS_KINDS)[number];
+
+/**
+ * Which photos a grid lists and the viewer swipes through. Every condition given must hold, and
+ * those about a bird must hold for one and the same bird.
+ */
 export type PhotoFilter = {
   /** Without it, all real trips are searched. */
   tripId?: string;
@@ -15,4 +22,7 @@ export type PhotoFilter = {
   inFlight?: boolean;
   /** Exposure times in seconds, both ends included. */
   shutterS?: { from: number; to: number };
+  /** Only each frame's main bird counts, as in the Coach. */
+  mainBird?: boolean;
+  birdless?: Birdless;
 };

@@ -14,6 +14,19 @@ type Props = {
   testID?: string;
 };
 
+/** Padded content that scrolls when it must. */
+export function Page({ children }: Pick<Props, 'children'>) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      className="flex-1"
+      contentContainerClassName="grow gap-3 p-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function Screen({ children, scroll = true, footer, headerless, testID }: Props) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -28,17 +41,7 @@ export function Screen({ children, scroll = true, footer, headerless, testID }: 
         paddingRight: insets.right,
       }}
     >
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="flex-1"
-          contentContainerClassName="grow gap-3 p-4"
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      {scroll ? <Page>{children}</Page> : <View className="flex-1">{children}</View>}
       {!!footer && <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>}
     </View>
   );

@@ -7,7 +7,7 @@ import { useDevice } from '@/context/DeviceContext';
 
 import { Icon, type IconName } from './Icon';
 
-type Props = Pick<ImageProps, 'contentFit' | 'contentPosition'> & {
+type Props = Pick<ImageProps, 'contentFit' | 'contentPosition' | 'blurRadius'> & {
   /** A file of app storage. */
   path: string | null | undefined;
   /** The side of a square. Without it, `className` gives the shape and the corners. */
