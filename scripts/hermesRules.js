@@ -44,7 +44,7 @@ const SYNTAX = [
   'Literal[regex.flags=/v/]',
 ];
 
-/** ESLint rules that keep the app's source to what a phone can run, since no test runs on Hermes. */
+/** ESLint rules that keep src/ to what a phone can run, since no test runs on Hermes. */
 module.exports = {
   'no-restricted-globals': [
     'error',

@@ -6,10 +6,10 @@ type Reach = Pick<NetworkState, 'hotspot' | 'address'>;
 
 /** The address of every iPhone on its own Personal Hotspot. */
 const IPHONE_HOTSPOT = '172.20.10.1';
-/** Makers name the radio's interfaces differently, and older phones reuse `wlan0` as the hotspot. */
+/** Makers name these differently, and older phones reuse `wlan0` as the hotspot. */
 const ANDROID_RADIO = /^(ap|softap|s?wlan|wifi)/;
 
-/** The hotspot's interface may appear only once a camera has joined, so it is never known as off. */
+/** The hotspot may be listed only once a camera has joined, so it is never known as off. */
 export function iphoneReach(interfaces: NetworkInterface[]): Reach {
   const hotspot = interfaces.find(({ name }) => name.startsWith('bridge'));
   if (hotspot) return { hotspot: 'on', address: hotspot.address };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { t } from '@/i18n/t';
 import type { Fix, LocationPermission, LocationPort } from '@/ports/phone';
+import { createSerial } from '@/utils/serial';
 import { MINUTE, SECOND } from '@/utils/time';
 
 import { createFrontSwitch } from './frontSwitch';
@@ -14,6 +15,8 @@ const TASK = 'trip-track';
 const RECENT_MS = 5 * MINUTE;
 const FIX_PATIENCE_MS = 20 * SECOND;
 
+/** Stopping a task that has just been stopped is an error. */
+const inTurn = createSerial();
 let tracker: ((fix: Fix) => void) | null = null;
 
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
@@ -46,7 +49,7 @@ async function stopUpdates(): Promise<void> {
 
 // The system may load the bundle with no screen just to run this, so it is defined on import.
 defineTask<{ locations: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
-  if (!tracker) return stopUpdates();
+  if (!tracker) return inTurn(stopUpdates);
   for (const location of data?.locations ?? []) tracker?.(toFix(location));
 });
 
@@ -66,10 +69,10 @@ async function findPosition(): Promise<Fix | null> {
 
 export function createPhoneLocation(): LocationPort {
   // The task outlives a killed app.
-  const leftoverStopped = stopUpdates().catch(logError);
+  inTurn(stopUpdates).catch(logError);
   const track = createFrontSwitch({
-    start: () => leftoverStopped.then(startUpdates),
-    stop: stopUpdates,
+    start: () => inTurn(startUpdates),
+    stop: () => inTurn(stopUpdates),
   });
 
   async function stopTracking(): Promise<void> {

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { phoneExtras } from '../../modules/phone-extras';
 
-/** iOS may move the app's container on an update, so the core stores only paths relative to this. */
+/** iOS may move the app's container on an update, so the core's paths are relative to this. */
 const ROOT = `${Paths.document.uri}pinfeather/`;
 
 /** The URI of a path in app storage, of a plain absolute path, or of what a picker gave. */

@@ -45,8 +45,7 @@ describe.each(RIGS)('location on $name', ({ open }) => {
     await moveTo(null);
     await ports.location.startTracking((fix) => track.push(fix));
     for (const position of [HIDE, HIDE, null, BEACH]) await moveTo(position);
-    await ports.location.stopTracking();
-    await moveTo(HIDE);
+    await Promise.all([ports.location.stopTracking(), moveTo(HIDE)]);
     expect(track).toMatchObject([HIDE, HIDE, BEACH]);
   });
 });

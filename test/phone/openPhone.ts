@@ -9,7 +9,7 @@ type Options = PhoneOptions & {
   before?(phone: Phone): void;
 };
 
-/** The phone's adapters without React Native. They must log no error, and crash and leak nothing. */
+/** The phone's adapters without React Native. A logged error, crash or leak fails the test. */
 export async function openPhone(platform: Platform, options: Options = {}) {
   jest.resetModules();
   const phone = installPhone(platform, options);

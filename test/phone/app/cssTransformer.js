@@ -4,7 +4,7 @@ const { randomUUID } = require('node:crypto');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/css-to-rn');
 
-/** Does what nativewind does in Metro, since a class that is fine in a browser can break a phone. */
+/** Does what nativewind does in Metro: a class that is fine in a browser can break a phone. */
 module.exports = {
   // The result depends on every screen's classes.
   getCacheKey: () => randomUUID(),
