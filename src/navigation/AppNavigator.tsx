@@ -3,6 +3,8 @@ import {
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
 
+import { t } from '@/i18n/t';
+import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { useAppSelector } from '@/store/store';
 
@@ -35,6 +37,11 @@ export function AppNavigator() {
           options={{ headerShown: false }}
         />
       )}
+      <Stack.Screen
+        name="CameraSetup"
+        component={CameraSetupScreen}
+        options={{ title: t('camera.title') }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,2 +1,3 @@
 // One line for each feature's view state. All of it is kept between launches.
 export { field } from './fieldSlice';
+export { camera } from './cameraSlice';

@@ -37,3 +37,6 @@ export type ConnectionTest = {
   /** The name of the latest file. */
   received: string | null;
 };
+
+export const CAMERA_MAKERS = ['canon', 'nikon', 'sony', 'fujifilm', 'other'] as const;
+export type CameraMaker = (typeof CAMERA_MAKERS)[number];
