@@ -1,4 +1,5 @@
 import { findOpenTrip, findTrip, insertTrip, updateTrip } from '@/db/trips';
+import { tidyTripName } from '@/rules/tripName';
 import type { ServiceContext } from '@/serviceContext';
 import type { Trip } from '@/types/trip';
 
@@ -25,6 +26,11 @@ export function createTripService({ ports, db, transact, events }: ServiceContex
       );
       events.changed('trips');
       return trip;
+    },
+
+    async rename(id: string, name: string): Promise<void> {
+      await updateTrip(db, id, { title: tidyTripName(name) });
+      events.changed('trips');
     },
 
     async end(): Promise<void> {
