@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
+
 const inNode = require('./test/support/jestInNode');
 
 module.exports = {
   testTimeout: 90_000,
+  // Jest would use one worker on two cores, though these tests spend much of their time waiting.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   globalSetup: './scripts/applyPatches.js',
   projects: [
     {

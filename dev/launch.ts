@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { env, platform } from 'node:process';
 
 import getPort from 'get-port';
 import open from 'open';
@@ -32,8 +33,8 @@ const OPTIONS = {
 } as const;
 
 async function openBrowser(url: string): Promise<void> {
-  const { BROWSER, CI, DISPLAY, WAYLAND_DISPLAY, WSL_DISTRO_NAME } = process.env;
-  const hasDesktop = process.platform !== 'linux' || DISPLAY || WAYLAND_DISPLAY || WSL_DISTRO_NAME;
+  const { BROWSER, CI, DISPLAY, WAYLAND_DISPLAY, WSL_DISTRO_NAME } = env;
+  const hasDesktop = platform !== 'linux' || DISPLAY || WAYLAND_DISPLAY || WSL_DISTRO_NAME;
   // The address has been printed, so a browser that will not open costs nothing.
   if (hasDesktop && !CI && BROWSER !== 'none') (await open(url)).on('error', () => {});
 }

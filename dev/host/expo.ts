@@ -23,6 +23,8 @@ function runExpo(args: string[], mode: 'development' | 'production') {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Unused here, but nativewind reads the phones' app config, which wants one in production.
+      PINFEATHER_FILE_HOST: 'http://127.0.0.1',
     },
   });
   let output = '';
