@@ -2,6 +2,7 @@ import { CheckLine } from '@/components/field/CheckLine';
 import { ConnectCamera } from '@/components/field/ConnectCamera';
 import { Feed } from '@/components/field/Feed';
 import { ScoresWaiting } from '@/components/field/ScoresWaiting';
+import { ScreenOnNote } from '@/components/field/ScreenOnNote';
 import { StorageWarning } from '@/components/field/StorageWarning';
 import { TripButton } from '@/components/field/TripButton';
 import { TripHeading } from '@/components/field/TripHeading';
@@ -47,6 +48,7 @@ export function FieldScreen() {
       footer={openTrip.data !== undefined && <TripButton tripOpen={openTrip.data !== null} />}
     >
       <CheckLine />
+      <ScreenOnNote />
       <Loaded query={openTrip}>
         {(trip) => (trip ? <OnTrip trip={trip} /> : <BetweenTrips />)}
       </Loaded>

@@ -13,7 +13,8 @@ async function firstShot({ ports }: Rig, fileHostUrl: string, bytes: Uint8Array)
   const { core, idle, close } = await createCore({ ...ports, fileHostUrl });
   afterTest(close);
   await core.models.download();
-  await until(async () => (await core.models.status()).state === 'ready');
+  await until(async () => /ready|failed/.test((await core.models.status()).state));
+  expect(await core.models.status()).not.toHaveProperty('reason');
   await core.camera.listen();
   await sendShots(await core.camera.login(), [{ name: 'IMG_0001.JPG', bytes }]);
   await idle();

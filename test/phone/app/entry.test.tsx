@@ -27,6 +27,13 @@ jest.mock('expo-splash-screen', () => ({
   hide: () => void (mockSplash.shown = false),
 }));
 
+const mockScreen = { keptOn: false };
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {},
+  activateKeepAwakeAsync: async () => (mockScreen.keptOn = true),
+  deactivateKeepAwake: async () => (mockScreen.keptOn = false),
+}));
+
 // It is not linked on Android, where importing it throws.
 jest.mock('react-native-maps', () => {
   throw new Error('The map library was loaded with no map on screen.');
@@ -59,12 +66,12 @@ function loadEntry() {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../index');
   const Root: ComponentType = register.mock.lastCall![1]();
-  return { Root, createCore };
+  return { Root, createCore, phone };
 }
 
 test('the entry opens the app, which shows a shot from a camera and each of its tabs', async () => {
   expectErrors();
-  const { Root, createCore } = loadEntry();
+  const { Root, createCore, phone } = loadEntry();
   expect([mockSplash.shown, createCore.mock.calls.length]).toEqual([true, 0]);
 
   await renderAsync(<Root />);
@@ -83,6 +90,13 @@ test('the entry opens the app, which shows a shot from a camera and each of its 
     await idle();
   });
   await screen.findByTestId('feed.row');
+
+  // The shot has begun a trip. Without location, only Android can go on receiving when locked.
+  await act(() => core.settings.update({ locationOn: false }));
+  if (Platform.OS === 'ios') await screen.findByTestId('field.screenOn');
+  await waitFor(() =>
+    expect([phone.service.running, mockScreen.keptOn]).toEqual([phone.android, !phone.android]),
+  );
 
   if (Platform.OS === 'android') {
     await press('field.checkLine');

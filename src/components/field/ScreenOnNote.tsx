@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { Note } from '@/components/kit/Note';
+import { useCore } from '@/context/CoreContext';
+import { useDevice } from '@/context/DeviceContext';
+import { t } from '@/i18n/t';
+
+/** Keeps the screen on while locking would stop the photos, and says why. */
+export function ScreenOnNote() {
+  const core = useCore();
+  const device = useDevice();
+  // Not `useCoreQuery`, which rests while another screen is in front.
+  const { data: needed } = useQuery({
+    queryKey: ['lockedReceiving.needsScreenOn'],
+    queryFn: () => core.lockedReceiving.needsScreenOn(),
+    meta: { topics: ['trips', 'location', 'settings'] },
+  });
+
+  useEffect(() => {
+    if (!needed) return;
+    device.keepScreenOn(true);
+    return () => device.keepScreenOn(false);
+  }, [device, needed]);
+
+  if (!needed) return null;
+  return <Note testID="field.screenOn" tone="warning" message={t('phone.screenOn')} />;
+}
