@@ -34,6 +34,8 @@ const day = {
   successTint: '#d4e8d4',
   warning: '#7a3d00',
   warningTint: '#fff4e6',
+  /** A chart's slow bars. `warning` is made for text, and by day it is too dark to read as amber. */
+  amber: '#f5a02e',
   error: '#990000',
   errorTint: '#ffe5e5',
   gold: '#fcd34d',

@@ -34,6 +34,7 @@ const frameJson = jsonObject<Frame>({
   width: photos.width,
   height: photos.height,
   bird: sql`json(iif(${detections.id} is null, null, ${birdJson}))`,
+  boxes: sql`json((select json_group_array(json(bbox)) from ${detections} where ${birdOfPhoto}))`,
 });
 
 /** A `BirdFrame`, as a field of a JSON result. */

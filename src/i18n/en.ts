@@ -8,3 +8,8 @@ export { checks } from './en/checks';
 export { camera } from './en/camera';
 export { cameraGuide } from './en/cameraGuide';
 export { phone } from './en/phone';
+export { feed } from './en/feed';
+export { pocket } from './en/pocket';
+export { coach } from './en/coach';
+export { journal } from './en/journal';
+export { trip } from './en/trip';

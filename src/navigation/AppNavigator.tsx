@@ -6,6 +6,7 @@ import {
 import { t } from '@/i18n/t';
 import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { TripScreen } from '@/screens/TripScreen';
 import { useAppSelector } from '@/store/store';
 
 import { Header } from './Header';
@@ -42,6 +43,7 @@ export function AppNavigator() {
         component={CameraSetupScreen}
         options={{ title: t('camera.title') }}
       />
+      <Stack.Screen name="Trip" component={TripScreen} options={{ headerRight: () => null }} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { t } from '@/i18n/t';
 import { FieldScreen } from '@/screens/FieldScreen';
+import { JournalScreen } from '@/screens/JournalScreen';
 
 import { Header } from './Header';
 import type { TabRoutes } from './routes';
@@ -19,6 +20,11 @@ export function Tabs() {
         name="Field"
         component={FieldScreen}
         options={tabOptions(t('field.title'), 'binoculars')}
+      />
+      <Tab.Screen
+        name="Journal"
+        component={JournalScreen}
+        options={tabOptions(t('journal.title'), 'book-open')}
       />
     </Tab.Navigator>
   );

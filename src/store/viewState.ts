@@ -1,3 +1,4 @@
 // One line for each feature's view state. All of it is kept between launches.
 export { field } from './fieldSlice';
 export { camera } from './cameraSlice';
+export { journal } from './journalSlice';

@@ -1,4 +1,5 @@
 import type { FirstKind } from './firsts';
+import type { Box } from './geometry';
 import type { Detection, Photo } from './photo';
 
 export type FrameBird = Pick<
@@ -22,6 +23,10 @@ export type Frame = Pick<
   | 'picturePath'
   | 'width'
   | 'height'
-> & { bird: FrameBird | null };
+> & {
+  bird: FrameBird | null;
+  /** Where every bird in it is, the one shown included. */
+  boxes: Box[];
+};
 
 export type BirdFrame = Frame & { bird: FrameBird };

@@ -27,6 +27,10 @@ export function Page({ children }: Pick<Props, 'children'>) {
   );
 }
 
+export function Footer({ children }: Pick<Props, 'children'>) {
+  return <View className="gap-2 border-t border-divider px-4 py-3">{children}</View>;
+}
+
 export function Screen({ children, scroll = true, footer, headerless, testID }: Props) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -42,7 +46,7 @@ export function Screen({ children, scroll = true, footer, headerless, testID }: 
       }}
     >
       {scroll ? <Page>{children}</Page> : <View className="flex-1">{children}</View>}
-      {!!footer && <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>}
+      {!!footer && <Footer>{footer}</Footer>}
     </View>
   );
 }

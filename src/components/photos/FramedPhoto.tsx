@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/kit/Thumbnail';
-import { windowOnBird } from '@/rules/framing';
+import { reachesPast, windowOnBird } from '@/rules/framing';
 import type { Frame } from '@/types/frame';
 
 const BACKDROP_BLUR = 24;
@@ -21,10 +21,11 @@ type Props = {
 /** A photo in a frame of any shape, placed so that its bird is never cut off. */
 export function FramedPhoto({ frame, aspect, children, testID }: Props) {
   const picture = { width: frame.width ?? aspect, height: frame.height ?? 1 };
-  const { x, y, w, h } = windowOnBird(frame.bird?.bbox ?? null, picture, aspect);
+  const shown = windowOnBird(frame.bird?.bbox ?? null, picture, aspect, frame.boxes);
+  const { x, y, w, h } = shown;
   return (
     <View testID={testID} className="overflow-hidden bg-tint" style={{ aspectRatio: aspect }}>
-      {(w > 1 || h > 1) && (
+      {reachesPast(shown) && (
         <Thumbnail
           path={frame.thumbPath}
           blurRadius={BACKDROP_BLUR}

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Note } from '@/components/kit/Note';
@@ -43,6 +44,10 @@ type Props = Pick<FlashListProps<string>, 'ListHeaderComponent' | 'testID'> & {
 
 export function PhotoGrid({ ids, filter, onPress, chosen, ...list }: Props) {
   const { frames, isError, refetch, showFrom } = useNearbyFrames(ids, filter);
+  const grid = useRef<FlashListRef<string>>(null);
+  const filterKey = hashKey([filter]);
+  useEffect(() => grid.current?.scrollToTop({ animated: false }), [filterKey]);
+
   return (
     <>
       {isError && (
@@ -50,6 +55,7 @@ export function PhotoGrid({ ids, filter, onPress, chosen, ...list }: Props) {
       )}
       <FlashList
         {...list}
+        ref={grid}
         data={ids}
         numColumns={COLUMNS}
         keyExtractor={(id) => id}

@@ -62,7 +62,7 @@ export const PhotoTile = memo(function PhotoTile({
       className={clsx('aspect-square', className)}
     >
       <Thumbnail path={bird?.cropPath ?? frame.thumbPath} className="flex-1 rounded-thumb">
-        {mark === 'reject' && <View className="absolute inset-0 bg-scrim" />}
+        {mark === 'reject' && <View className="absolute inset-0 bg-black opacity-50" />}
         {!!chosenAs && <View className="absolute inset-0 rounded-thumb border-4 border-gold" />}
         {!!score && (
           <ThumbBadge

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/kit/Button';
+import { Loaded } from '@/components/kit/LoadState';
+import { Footer, Page } from '@/components/kit/Screen';
+import { useTripSpecies } from '@/hooks/useTripSpecies';
+import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/navigation/routes';
+import type { TripSpecies, TripSummary } from '@/types/journal';
+import type { PhotoFilter } from '@/types/photoFilter';
+
+import { BirdGroupCard } from './BirdGroupCard';
+import { BirdGroupMenu } from './BirdGroupMenu';
+import { BirdlessGroups } from './BirdlessGroups';
+import { EmptyTrip } from './EmptyTrip';
+import { TripOverview } from './TripOverview';
+
+type Props = { summary: TripSummary; onShowPhotos(filter: PhotoFilter): void };
+
+function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies[] }) {
+  const navigation = useAppNavigation();
+  const [menuGroup, setMenuGroup] = useState<TripSpecies | null>(null);
+  const tripId = summary.trip.id;
+  const next = groups.find((group) => group.firstUnmarkedId !== null);
+
+  const cull = ({ taxon, firstUnmarkedId }: TripSpecies) =>
+    navigation.navigate('Viewer', {
+      filter: { tripId, taxonId: taxon.id },
+      photoId: firstUnmarkedId ?? undefined,
+    });
+
+  return (
+    <>
+      <FlashList
+        testID="birds.list"
+        data={groups}
+        keyExtractor={({ taxon }) => String(taxon.id)}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<TripOverview summary={summary} onShowPhotos={onShowPhotos} />}
+        ListFooterComponent={<BirdlessGroups tripId={tripId} headed={groups.length > 0} />}
+        renderItem={({ item }) => (
+          <View className="py-1">
+            <BirdGroupCard
+              group={item}
+              onPress={() => cull(item)}
+              onMenu={() => setMenuGroup(item)}
+            />
+          </View>
+        )}
+      />
+      {next && (
+        <Footer>
+          <Button
+            testID="birds.cull"
+            size="main"
+            label={t('trip.cullBirds')}
+            onPress={() => cull(next)}
+          />
+        </Footer>
+      )}
+      {menuGroup && (
+        <BirdGroupMenu
+          tripId={tripId}
+          group={menuGroup}
+          onShowPhotos={onShowPhotos}
+          onClose={() => setMenuGroup(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BirdsTab(props: Props) {
+  const { trip, photos } = props.summary;
+  const species = useTripSpecies(trip.id);
+  if (photos === 0) {
+    return (
+      <Page>
+        <TripOverview {...props} />
+        <EmptyTrip trip={trip} />
+      </Page>
+    );
+  }
+  return <Loaded query={species}>{(groups) => <Groups {...props} groups={groups} />}</Loaded>;
+}

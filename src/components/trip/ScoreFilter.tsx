@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/kit/Button';
+import { Chip } from '@/components/kit/Chip';
+import { Sheet } from '@/components/kit/Sheet';
+import { StepperRow } from '@/components/kit/StepperRow';
+import { t } from '@/i18n/t';
+
+const USUAL_SCORES = [50, 60, 70, 80, 90];
+
+type Props = { minScore: number | undefined; onChange(minScore: number | undefined): void };
+
+export function ScoreFilter({ minScore, onChange }: Props) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+
+  function choose(score: number | undefined) {
+    onChange(score);
+    close();
+  }
+
+  return (
+    <>
+      <Chip
+        menu
+        testID="filter.score"
+        selected={minScore !== undefined}
+        label={minScore ? t('trip.filter.scoreFrom', { score: minScore }) : t('trip.filter.score')}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        onClose={close}
+        title={t('trip.filter.scoreTitle')}
+        footer={<Button testID="filter.score.done" label={t('common.done')} onPress={close} />}
+      >
+        <View className="flex-row flex-wrap gap-x-2">
+          {[undefined, ...USUAL_SCORES].map((score) => (
+            <Chip
+              key={score ?? 'any'}
+              testID={`filter.score.${score ?? 'any'}`}
+              label={score ? `≥ ${score}` : t('trip.filter.anyScore')}
+              selected={score === minScore}
+              onPress={() => choose(score)}
+            />
+          ))}
+        </View>
+        <StepperRow
+          flush
+          testID="filter.score.exact"
+          label={t('trip.filter.atLeast')}
+          value={minScore ?? 0}
+          min={0}
+          max={100}
+          step={5}
+          onChange={(score) => onChange(score || undefined)}
+        />
+      </Sheet>
+    </>
+  );
+}

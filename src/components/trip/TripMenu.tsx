@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { RowCard } from '@/components/kit/Card';
+import { ListRow } from '@/components/kit/ListRow';
+import { Sheet } from '@/components/kit/Sheet';
+import { useDeleteTrip } from '@/hooks/useDeleteTrip';
+import { useTripControls } from '@/hooks/useTripControls';
+import { t } from '@/i18n/t';
+import { tripTitle } from '@/i18n/tripTitle';
+import type { Trip } from '@/types/trip';
+
+import { RenameTripDialog } from './RenameTripDialog';
+
+/** Mounted from the tap that opens it until whatever was chosen in it is over. */
+export function TripMenu({ trip, onClose }: { trip: Trip; onClose(): void }) {
+  const [step, setStep] = useState<'menu' | 'rename'>('menu');
+  const { end } = useTripControls();
+  const remove = useDeleteTrip();
+
+  const closeAnd = (act: () => unknown) => () => {
+    onClose();
+    act();
+  };
+
+  if (step === 'rename') return <RenameTripDialog trip={trip} onClose={onClose} />;
+  return (
+    <Sheet open testID="tripMenu" title={tripTitle(trip)} onClose={onClose}>
+      <RowCard>
+        {trip.state !== 'ended' && (
+          <ListRow
+            testID="tripMenu.end"
+            icon="stop"
+            label={t('field.endTrip')}
+            right={null}
+            onPress={closeAnd(end.run)}
+          />
+        )}
+        <ListRow
+          testID="tripMenu.rename"
+          icon="pen"
+          label={t('journal.rename')}
+          onPress={() => setStep('rename')}
+        />
+        <ListRow
+          testID="tripMenu.delete"
+          icon="trash-alt"
+          tone="error"
+          label={t('journal.delete')}
+          right={null}
+          onPress={closeAnd(() => remove.run(trip))}
+        />
+      </RowCard>
+    </Sheet>
+  );
+}

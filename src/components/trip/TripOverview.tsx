@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { TripPills } from '@/components/journal/TripPills';
+import { tripWhen } from '@/components/journal/tripWords';
+import { Button } from '@/components/kit/Button';
+import { CountTile } from '@/components/kit/CountTile';
+import { Text } from '@/components/kit/Text';
+import { useTripControls } from '@/hooks/useTripControls';
+import { t } from '@/i18n/t';
+import type { TripSummary } from '@/types/journal';
+import type { PhotoFilter } from '@/types/photoFilter';
+
+type Props = { summary: TripSummary; onShowPhotos(filter: PhotoFilter): void };
+
+/** It scrolls away with the birds, so that only the tabs stay pinned on a small phone. */
+export function TripOverview({ summary, onShowPhotos }: Props) {
+  const { trip, photos, species, picks } = summary;
+  const { end } = useTripControls();
+  return (
+    <View className="gap-2.5 pb-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <Text testID="trip.when" variant="detail" tone="soft">
+          {tripWhen(trip)}
+        </Text>
+        <TripPills summary={summary} />
+      </View>
+      {photos > 0 && (
+        <View className="flex-row gap-2">
+          <CountTile
+            testID="trip.photoCount"
+            value={photos}
+            label={t('trip.count.photos', { count: photos })}
+            onPress={() => onShowPhotos({})}
+          />
+          <CountTile testID="trip.speciesCount" value={species} label={t('trip.count.species')} />
+          <CountTile
+            testID="trip.pickCount"
+            value={picks}
+            label={t('trip.count.picks', { count: picks })}
+            onPress={() => onShowPhotos({ marks: ['pick'] })}
+          />
+        </View>
+      )}
+      {trip.state !== 'ended' && (
+        <Button
+          testID="trip.end"
+          variant="outlined"
+          icon="stop"
+          label={t('field.endTrip')}
+          busy={end.busy}
+          onPress={end.run}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { EmptyJournal } from '@/components/journal/EmptyJournal';
+import { TripCard } from '@/components/journal/TripCard';
+import { Button } from '@/components/kit/Button';
+import { Loaded } from '@/components/kit/LoadState';
+import { Note } from '@/components/kit/Note';
+import { Screen } from '@/components/kit/Screen';
+import { SectionHeading } from '@/components/kit/SectionHeading';
+import { TripMenu } from '@/components/trip/TripMenu';
+import { useCorePages } from '@/hooks/useCorePages';
+import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/navigation/routes';
+import type { Trip } from '@/types/trip';
+
+function ListHeading() {
+  const navigation = useAppNavigation();
+  return (
+    <SectionHeading
+      title={t('journal.trips')}
+      className="pb-2"
+      right={
+        <Button
+          testID="journal.import"
+          variant="outlined"
+          size="compact"
+          icon="file-import"
+          label={t('journal.import')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      }
+    />
+  );
+}
+
+export function JournalScreen() {
+  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
+  const trips = useCorePages(
+    ['journal.trips'],
+    (core, page) => core.journal.trips(page),
+    ['trips', 'photos', 'lifeList'],
+    { pageSize: 20 },
+  );
+
+  return (
+    <Screen testID="journal.screen" scroll={false}>
+      {trips.isError && trips.data && (
+        <Note
+          tone="error"
+          message={t('common.refreshFailed')}
+          onRetry={trips.refetch}
+          className="m-4"
+        />
+      )}
+      <Loaded query={trips}>
+        {(summaries) =>
+          summaries.length === 0 ? (
+            <EmptyJournal />
+          ) : (
+            <FlashList
+              testID="journal.list"
+              data={summaries}
+              keyExtractor={({ trip }) => trip.id}
+              contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 4 }}
+              // A new trip has to come into view at the top, not above it.
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={trips.loadMore}
+              onEndReachedThreshold={2}
+              ListHeaderComponent={ListHeading}
+              renderItem={({ item }) => (
+                <View className="pb-3">
+                  <TripCard summary={item} onMenu={setMenuTrip} />
+                </View>
+              )}
+            />
+          )
+        }
+      </Loaded>
+      {menuTrip && <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+
+import { CoachTab } from '@/components/coach/CoachTab';
+import { IconButton } from '@/components/kit/IconButton';
+import { Loaded } from '@/components/kit/LoadState';
+import { Screen } from '@/components/kit/Screen';
+import { Segments } from '@/components/kit/Segments';
+import { BirdsTab } from '@/components/trip/BirdsTab';
+import { PhotosTab } from '@/components/trip/PhotosTab';
+import { TripMenu } from '@/components/trip/TripMenu';
+import { usePhotoFilter } from '@/hooks/usePhotoFilter';
+import { useTripSummary } from '@/hooks/useTripSummary';
+import { t } from '@/i18n/t';
+import { tripTitle } from '@/i18n/tripTitle';
+import type { ScreenProps } from '@/navigation/routes';
+import type { PhotoFilter } from '@/types/photoFilter';
+
+const TABS = ['birds', 'photos', 'coach'] as const;
+
+export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
+  const { tripId, tab = 'birds' } = route.params;
+  const query = useTripSummary(tripId);
+  const { setFilter } = usePhotoFilter(tripId);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const trip = query.data?.trip;
+  const title = trip && tripTitle(trip);
+  const gone = query.data === null;
+
+  useLayoutEffect(() => {
+    if (!title) return;
+    navigation.setOptions({
+      title,
+      headerRight: () => (
+        <IconButton
+          testID="trip.menu"
+          icon="ellipsis-h"
+          label={t('journal.optionsFor', { name: title })}
+          onPress={() => setMenuOpen(true)}
+        />
+      ),
+    });
+  }, [navigation, title]);
+
+  useEffect(() => {
+    if (gone) navigation.goBack();
+  }, [navigation, gone]);
+
+  function showPhotos(filter: PhotoFilter) {
+    setFilter(filter);
+    navigation.setParams({ tab: 'photos' });
+  }
+
+  return (
+    <Screen testID="trip.screen" scroll={false}>
+      <Segments
+        tabs
+        testID="trip.tab"
+        label={t('trip.tabs')}
+        options={TABS.map((value) => ({ value, label: t(`trip.tab.${value}`) }))}
+        value={tab}
+        onChange={(value) => navigation.setParams({ tab: value })}
+        className="mx-4 my-2"
+      />
+      <Loaded query={query}>
+        {(summary) =>
+          summary && (
+            <>
+              {tab === 'birds' && <BirdsTab summary={summary} onShowPhotos={showPhotos} />}
+              {tab === 'photos' && <PhotosTab summary={summary} />}
+              {tab === 'coach' && <CoachTab tripId={tripId} />}
+            </>
+          )
+        }
+      </Loaded>
+      {menuOpen && trip && <TripMenu trip={trip} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  );
+}
