@@ -63,11 +63,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     // Both must have let go of the picture before a failure of either releases it.
     await Promise.allSettled(work);
     const [outlined, birds] = await Promise.all(work);
-    if (await saveFindings({ photoId: photo.id, picture: outlined, birds })) {
-      events.emit({ type: 'analyzed', photoId: photo.id });
-    } else {
-      for (const bird of birds) await ports.files.remove(bird.cropPath);
-    }
+    await saveFindings({ photoId: photo.id, picture: outlined, birds });
   }
 
   async function fail(photo: PhotoRow, error: PhotoError): Promise<void> {

@@ -1,11 +1,15 @@
 import type { Db } from '@/db/database';
 import { listMisnamedInTrack, updateDetections } from '@/db/detections';
+import { discardFiles } from '@/db/discards';
 import { findPhoto, updatePhoto, type PhotoRow } from '@/db/photos';
 import { listStandings } from '@/db/standings';
+import type { Arrival } from '@/firsts/news';
 import { revise } from '@/firsts/revise';
+import type { Sweeper } from '@/removal/sweeper';
 import type { ServiceContext } from '@/serviceContext';
 
 import { insertFindings, rejudge, type FoundBird } from './judge';
+import { makeRoomFor } from './reanalysis';
 
 export type AnalysisResult = {
   photoId: string;
@@ -13,11 +17,13 @@ export type AnalysisResult = {
   birds: FoundBird[];
 };
 
-/** False when the photo was deleted or given a new picture meanwhile: nothing is saved then. */
-export type SaveFindings = (result: AnalysisResult) => Promise<boolean>;
+/** Saves nothing when the photo was deleted or given a new picture meanwhile. */
+export type SaveFindings = (result: AnalysisResult) => Promise<void>;
+
+const cropsOf = (birds: Pick<FoundBird, 'cropPath'>[]) => birds.flatMap((b) => b.cropPath ?? []);
 
 /** A later, better look at a bird renames its earlier frames, so a burst has one name. */
-async function listRenamings(tx: Db, birds: (FoundBird & { dismissed: boolean })[]) {
+async function listRenamings(tx: Db, birds: Required<FoundBird>[]) {
   const renamings = [];
   for (const { trackId, taxonId, confidence, candidates, dismissed } of birds) {
     for (const earlier of trackId ? await listMisnamedInTrack(tx, trackId, taxonId) : []) {
@@ -27,31 +33,54 @@ async function listRenamings(tx: Db, birds: (FoundBird & { dismissed: boolean })
   return renamings;
 }
 
-export function createSaveFindings({ transact }: ServiceContext): SaveFindings {
-  return ({ photoId, picture, birds: found }) =>
-    transact(async (tx) => {
-      const photo = await findPhoto(tx, photoId);
-      if (photo?.analysisState !== 'analyzing') return false;
-      const taxonIds = found.map((bird) => bird.taxonId);
-      const before = await listStandings(tx, photo, taxonIds);
-      const birds = found.map((bird) => ({
-        ...bird,
-        dismissed: before.some(({ taxonId, dismissed }) => dismissed && taxonId === bird.taxonId),
-      }));
-      const renamings = await listRenamings(tx, birds);
-      const renamedIds = renamings.map((bird) => bird.photoId);
-      await revise(tx, [photoId, ...renamedIds], async () => {
-        await insertFindings(tx, [{ photo, birds }]);
-        if (renamings.length === 0) return;
-        await updateDetections(tx, ['taxonId', 'confidence', 'candidates', 'dismissed'], renamings);
-        await rejudge(tx, renamedIds);
-      });
-      await updatePhoto(tx, photoId, {
-        ...picture,
-        analysisState: 'done',
-        error: null,
-        attempts: 0,
-      });
-      return true;
+async function storeBirds(tx: Db, photo: PhotoRow, birds: Required<FoundBird>[]) {
+  const renamings = await listRenamings(tx, birds);
+  const photoIds = [photo.id, ...renamings.map((bird) => bird.photoId)];
+  return revise(tx, photoIds, async () => {
+    const { fresh, unused, isRepeat } = await makeRoomFor(tx, photo.id, birds);
+    await insertFindings(tx, [{ photo, birds: fresh }]);
+    const changedOthers = isRepeat || renamings.length > 0;
+    if (changedOthers) {
+      await updateDetections(tx, ['taxonId', 'confidence', 'candidates', 'dismissed'], renamings);
+      await rejudge(tx, photoIds);
+    }
+    return { litter: cropsOf(unused), changedOthers };
+  });
+}
+
+async function store(tx: Db, { photoId, picture, birds: found }: AnalysisResult) {
+  const photo = await findPhoto(tx, photoId);
+  if (photo?.analysisState !== 'analyzing') {
+    const thumb = !photo && picture.thumbPath ? [picture.thumbPath] : [];
+    return { arrival: null, litter: [...thumb, ...cropsOf(found)], changedOthers: false };
+  }
+  const taxonIds = found.map((bird) => bird.taxonId);
+  const before = await listStandings(tx, photo, taxonIds);
+  // The rest of a dismissed sighting, such as the tail of its burst, is dismissed with it.
+  const birds = found.map((bird) => ({
+    ...bird,
+    dismissed: before.some(({ taxonId, dismissed }) => dismissed && taxonId === bird.taxonId),
+  }));
+  const stored = await storeBirds(tx, photo, birds);
+  await updatePhoto(tx, photoId, { ...picture, analysisState: 'done', error: null, attempts: 0 });
+  const after = await listStandings(tx, photo, taxonIds);
+  return { ...stored, arrival: { tripId: photo.tripId, birds, before, after } };
+}
+
+export function createSaveFindings(
+  { transact, events }: ServiceContext,
+  { sweeper, report }: { sweeper: Sweeper; report(arrival: Arrival): void },
+): SaveFindings {
+  return async (result) => {
+    const { arrival, litter, changedOthers } = await transact(async (tx) => {
+      const stored = await store(tx, result);
+      await discardFiles(tx, stored.litter);
+      return stored;
     });
+    if (litter.length > 0) sweeper.wake();
+    if (changedOthers) events.changed('lifeList');
+    if (!arrival) return;
+    events.emit({ type: 'analyzed', photoId: result.photoId });
+    report(arrival);
+  };
 }

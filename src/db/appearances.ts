@@ -69,7 +69,7 @@ const deriveQuery = built((db) =>
         cross join trips on trips.id = tripId
         cross join taxa on taxa.id = taxonId
         where ${amongListed(sql`photoId`, 'photoIds')})
-      order by dismissed, score desc, merit desc, position`,
+      order by dismissed, named desc, score desc, merit desc, position`,
     )
     .onConflictDoUpdate({
       target: [appearances.photoId, appearances.taxonId],

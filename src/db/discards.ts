@@ -6,6 +6,7 @@ import { discards } from './schema/discards';
 
 /** Call it in the transaction that lets go of the files: after a kill, both happened or neither. */
 export async function discardFiles(tx: Db, paths: string[]): Promise<void> {
+  if (paths.length === 0) return;
   await tx.run(
     sql`insert into discards (path) select value from json_each(${JSON.stringify(paths)})`,
   );

@@ -1,13 +1,18 @@
-import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { YearOpener } from '@/rules/firsts';
-import { LEDGERS, type ShownFirst, type SightingKey, type TripFirst } from '@/types/firsts';
+import {
+  LEDGERS,
+  type LifeState,
+  type ShownFirst,
+  type SightingKey,
+  type TripFirst,
+} from '@/types/firsts';
 
 import { earliestFirst } from './appearances';
 import type { Db } from './database';
 import { built, listedRows } from './queryTools';
-import { lifeEntries, tripFirsts } from './schema/firsts';
-import { seenBefore } from './schema/seenBefore';
+import { tripFirsts } from './schema/firsts';
 import { appearances, sightings } from './schema/sightings';
 import { listedKeys } from './sightings';
 
@@ -97,23 +102,27 @@ export async function deleteFirsts(db: Db, keys: SightingKey[]): Promise<void> {
     .run({ keys: JSON.stringify(keys) });
 }
 
-const shownQuery = built((db) => {
-  const isReal = not(sightings.isDemo);
-  return db
-    .select({
-      ...getTableColumns(tripFirsts),
-      pending: sql`${lifeEntries.state} is 'pending'`.mapWith(Boolean),
-      seenBefore: sql`${seenBefore.taxonId} not null`.mapWith(Boolean),
-      canReopen: sql`${lifeEntries.state} is 'dismissed'`.mapWith(Boolean),
-    })
+const hasLifeState = (state: LifeState) => sql`not sightings.isDemo and exists (
+  select 1 from lifeEntries where taxonId = sightings.taxonId and state = ${state})`;
+
+/** Selects a `ShownFirst` from firsts joined with their sightings. */
+export const shownFirstColumns = {
+  ...getTableColumns(tripFirsts),
+  pending: hasLifeState('pending').mapWith(Boolean),
+  canReopen: hasLifeState('dismissed').mapWith(Boolean),
+  seenBefore: sql`not sightings.isDemo and exists (
+    select 1 from seenBefore where taxonId = sightings.taxonId)`.mapWith(Boolean),
+};
+
+const shownQuery = built((db) =>
+  db
+    .select(shownFirstColumns)
     .from(tripFirsts)
     .innerJoin(sightings, firstOfSighting)
-    .leftJoin(lifeEntries, and(eq(lifeEntries.taxonId, tripFirsts.taxonId), isReal))
-    .leftJoin(seenBefore, and(eq(seenBefore.taxonId, tripFirsts.taxonId), isReal))
     .where(eq(tripFirsts.tripId, sql.placeholder('tripId')))
     .orderBy(sightings.firstAt, sightings.taxonId)
-    .prepare();
-});
+    .prepare(),
+);
 
 /** One for each species that the trip counts, in the order in which they were met. */
 export async function listTripFirsts(db: Db, tripId: string): Promise<ShownFirst[]> {

@@ -1,10 +1,10 @@
-import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import type { SightingKey } from '@/types/firsts';
 
 import { bestFirst, earliestFirst } from './appearances';
 import type { Db } from './database';
-import { amongListed, built } from './queryTools';
+import { built } from './queryTools';
 import { sightings } from './schema/sightings';
 
 export type Sighting = typeof sightings.$inferSelect;
@@ -65,28 +65,4 @@ const deleteEmptyQuery = built((db) =>
 /** Their firsts go with them. */
 export async function deleteEmptySightings(db: Db, keys: SightingKey[]): Promise<void> {
   if (keys.length > 0) await deleteEmptyQuery(db).run({ keys: JSON.stringify(keys) });
-}
-
-const bestsQuery = built((db) =>
-  db
-    .select({
-      taxonId: sightings.taxonId,
-      photoId: sightings.bestPhotoId,
-      frames: sightings.frames,
-    })
-    .from(sightings)
-    .where(
-      and(
-        eq(sightings.tripId, sql.placeholder('tripId')),
-        amongListed(sightings.bestPhotoId, 'photoIds'),
-        isNotNull(sightings.bestScore),
-        eq(sightings.counted, true),
-      ),
-    )
-    .prepare(),
-);
-
-/** Which of the photos are the trip's best of a species. */
-export async function listTripBests(db: Db, tripId: string, photoIds: string[]) {
-  return bestsQuery(db).all({ tripId, photoIds: JSON.stringify(photoIds) });
 }

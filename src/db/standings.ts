@@ -3,7 +3,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { localYear } from './appearances';
 import type { Db } from './database';
 import { firstOfSighting } from './firsts';
-import type { PhotoRow } from './photos';
 import { amongListed, built } from './queryTools';
 import { lifeEntries, tripFirsts } from './schema/firsts';
 import { seenBefore } from './schema/seenBefore';
@@ -39,13 +38,15 @@ const standingsQuery = built((db) => {
     .prepare();
 });
 
-export type Moment = Pick<PhotoRow, 'tripId' | 'takenAt' | 'utcOffsetMin'>;
+/** Without a time, `seenThatYear` is false. */
+type Moment = { tripId: string; takenAt?: number; utcOffsetMin?: number };
 
 export type Standing = Awaited<ReturnType<typeof listStandings>>[number];
 
 /** How these taxa stand in a photo's trip and year and on the life list. The demo has none. */
 export async function listStandings(db: Db, moment: Moment, taxonIds: number[]) {
-  const { tripId, takenAt, utcOffsetMin } = moment;
+  if (taxonIds.length === 0) return [];
+  const { tripId, takenAt = null, utcOffsetMin = null } = moment;
   return standingsQuery(db).all({
     tripId,
     takenAt,

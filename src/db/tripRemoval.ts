@@ -1,4 +1,4 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import type { SightingKey } from '@/types/firsts';
 
@@ -19,6 +19,14 @@ export async function weighTrip(db: Db, tripId: string) {
     .where(eq(photos.tripId, tripId))
     .get();
   return weight ?? { photos: 0, picks: 0, bytes: 0 };
+}
+
+export async function listIdsWithoutThumb(db: Db, tripId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.tripId, tripId), isNull(photos.thumbPath)));
+  return rows.map(({ id }) => id);
 }
 
 /** Everything that the trip owns goes with it. Gives the sightings that it had. */

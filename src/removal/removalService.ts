@@ -1,7 +1,8 @@
-import { discardFilesOfTrip } from '@/db/discards';
+import { discardFiles, discardFilesOfTrip } from '@/db/discards';
 import { listConfirmedOnlyInTrip } from '@/db/lifeEntries';
-import { deleteTripRows, weighTrip } from '@/db/tripRemoval';
+import { deleteTripRows, listIdsWithoutThumb, weighTrip } from '@/db/tripRemoval';
 import { reviseFirsts } from '@/firsts/reviseFirsts';
+import { thumbPath } from '@/photos/paths';
 import type { ServiceContext } from '@/serviceContext';
 import type { TaxonName } from '@/types/taxon';
 
@@ -27,6 +28,8 @@ export function createRemovalService({ db, transact, events }: ServiceContext, s
     async trip(tripId: string): Promise<void> {
       await transact(async (tx) => {
         await discardFilesOfTrip(tx, tripId);
+        // An analysis that failed or was cut off may have left a thumbnail that no row names.
+        await discardFiles(tx, (await listIdsWithoutThumb(tx, tripId)).map(thumbPath));
         await reviseFirsts(tx, await deleteTripRows(tx, tripId));
       });
       events.changed('trips', 'photos', 'lifeList', 'track', 'imports', 'taxa', 'storage');

@@ -4,19 +4,22 @@ import { View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { Appear } from '@/components/kit/motion';
-import { MarkPill } from '@/components/kit/PhotoPills';
 import { Score } from '@/components/kit/Score';
 import { Spinner } from '@/components/kit/Spinner';
 import { Text } from '@/components/kit/Text';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
-import type { FeedRow } from '@/field/fieldService';
+import { Touchable } from '@/components/kit/Touchable';
 import { formatShutter, formatTime, joinFacts } from '@/i18n/format';
 import { photoTitle, whyUnscored } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/navigation/routes';
 import { isSure } from '@/rules/score';
+import type { FeedRow } from '@/types/feed';
 import type { Photo } from '@/types/photo';
 
+import { FeedPills } from './FeedPills';
+import { ReopenOffer } from './ReopenOffer';
 import { RetryPhoto } from './RetryPhoto';
 
 function Outcome({ photo }: { photo: Photo }) {
@@ -27,7 +30,7 @@ function Outcome({ photo }: { photo: Photo }) {
     case 'analyzing':
       return <Spinner />;
     case 'failed':
-      return <RetryPhoto photoId={photo.id} />;
+      return null;
     default:
       return score === null ? null : (
         <Appear pop>
@@ -46,52 +49,73 @@ function remarks(photo: Photo): string {
   );
 }
 
-export const FeedCard = memo(function FeedCard({ row: { photo, frames } }: { row: FeedRow }) {
+function Summary({ row }: { row: FeedRow }) {
+  const { photo, frames } = row;
   const [bird] = photo.detections;
   const remark = remarks(photo);
   const time = formatTime(photo.takenAt, photo.utcOffsetMin);
   return (
-    <Card flush testID="feed.row">
-      <View className="flex-row items-center gap-3 py-2 pl-2 pr-3">
-        <Thumbnail
-          path={bird?.cropPath ?? photo.thumbPath}
-          size={72}
-          icon={photo.analysisState === 'failed' ? 'exclamation-triangle' : 'image'}
-        >
-          {frames > 1 && (
-            <ThumbBadge
-              testID="feed.frames"
-              corner="bottomLeft"
-              icon="clone"
-              text={String(frames)}
-              label={t('common.frames', { count: frames })}
-            />
-          )}
-        </Thumbnail>
-        <View className="flex-1 gap-0.5">
-          <Text testID="feed.name" variant="strong" tone={bird ? 'ink' : 'soft'}>
-            {photoTitle(photo)}
+    <>
+      <Thumbnail
+        path={bird?.cropPath ?? photo.thumbPath}
+        size={72}
+        icon={photo.analysisState === 'failed' ? 'exclamation-triangle' : 'image'}
+      >
+        {frames > 1 && (
+          <ThumbBadge
+            testID="feed.frames"
+            corner="bottomLeft"
+            icon="clone"
+            text={String(frames)}
+            label={t('common.frames', { count: frames })}
+          />
+        )}
+      </Thumbnail>
+      <View className="flex-1 gap-0.5">
+        <Text testID="feed.name" variant="strong" tone={bird ? 'ink' : 'soft'}>
+          {photoTitle(photo)}
+        </Text>
+        {remark !== '' && (
+          <Text
+            testID="feed.remark"
+            variant="caption"
+            tone={photo.analysisState === 'failed' ? 'error' : 'soft'}
+          >
+            {remark}
           </Text>
-          {remark !== '' && (
-            <Text
-              testID="feed.remark"
-              variant="caption"
-              tone={photo.analysisState === 'failed' ? 'error' : 'soft'}
-            >
-              {remark}
-            </Text>
-          )}
-          <Text variant="caption" tone="soft" numberOfLines={1}>
-            {bird
-              ? joinFacts(time, !!photo.shutterS && formatShutter(photo.shutterS))
-              : joinFacts(photo.name, time)}
-          </Text>
-          <View className="flex-row flex-wrap gap-1">
-            <MarkPill mark={photo.mark} />
-          </View>
-        </View>
-        <Outcome photo={photo} />
+        )}
+        <Text variant="caption" tone="soft" numberOfLines={1}>
+          {bird
+            ? joinFacts(time, !!photo.shutterS && formatShutter(photo.shutterS))
+            : joinFacts(photo.name, time)}
+        </Text>
+        <FeedPills row={row} />
       </View>
+      <Outcome photo={photo} />
+    </>
+  );
+}
+
+export const FeedCard = memo(function FeedCard({ row }: { row: FeedRow }) {
+  const navigation = useAppNavigation();
+  const { id: photoId, tripId, analysisState } = row.photo;
+  const hasLifer = row.highlights.some(({ first }) => first?.kind === 'lifer');
+  const reopenable = row.highlights.filter(({ first }) => first?.canReopen);
+  return (
+    <Card flush gold={hasLifer} testID="feed.row">
+      <View className="flex-row items-center gap-3 pr-3">
+        <Touchable
+          testID="feed.open"
+          className="flex-1 flex-row items-center gap-3 py-2 pl-2"
+          onPress={() => navigation.navigate('Viewer', { filter: { tripId }, photoId })}
+        >
+          <Summary row={row} />
+        </Touchable>
+        {analysisState === 'failed' && <RetryPhoto photoId={photoId} />}
+      </View>
+      {reopenable.map(({ taxonId, commonName }) => (
+        <ReopenOffer key={taxonId} tripId={tripId} taxonId={taxonId} name={commonName} />
+      ))}
     </Card>
   );
 });

@@ -1,0 +1,20 @@
+/** What the phone says and shows while it is in a pocket: spoken lines and the lock screen card. */
+export const pocket = {
+  lifer: 'Lifer: {name}, {score}.',
+  possibleLifer: 'Possible lifer: {name}, {score}.',
+  firstPhoto: 'First photo: {name}, {score}.',
+  yearFirst: 'Year first: {name}, {score}.',
+  tripFirst: 'Trip first: {name}, {score}.',
+  best: 'New best: {name}, {score}.',
+  firstScore: 'Best so far: {name}, {score}.',
+  possible: 'possible {name}',
+  score: 'score {score}',
+  tooSmall: 'too small to score',
+  imported: 'Import finished: {facts}.',
+  toConfirm: '{count} to confirm for your life list',
+  'card.waiting': 'Waiting for the next shot',
+  'card.neverConnected': 'No camera connected yet',
+  'card.standby': 'Trip standing by',
+  'card.noPhotos': 'No photos yet',
+  'card.lastPhoto': 'Last photo at {time}',
+} as const;
