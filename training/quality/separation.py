@@ -12,8 +12,8 @@ from training.quality.fitting import to_planes
 #: From sRGB (0-1) to lightness and two opponent colours, in about the units of CIELAB.
 OPPONENTS = [[29.9, 58.7, 11.4], [62.0, -93.0, 31.0], [30.0, 62.0, -92.0]]
 #: The difference at which a bird on a perfectly plain ground half stands out.
-PLAIN_DIFFERENCE = 5.0
-CLUTTER_WEIGHT = 2.0
+PLAIN_DIFFERENCE = 10.0
+CLUTTER_WEIGHT = 4.0
 
 
 def _around(planes: Tensor, side: int) -> Tensor:
@@ -45,7 +45,8 @@ class SeparationGraph(nn.Module):
         beside = _around(colours * ground, 11) / ground_nearby
         difference = _mean(_length(colours - beside), bird * ground_nearby)
         clutter = _mean(detail, ground * (_around(bird, 11) + 0.05))
-        return (difference / (difference + PLAIN_DIFFERENCE + CLUTTER_WEIGHT * clutter))[None]
+        odds = (difference / (PLAIN_DIFFERENCE + CLUTTER_WEIGHT * clutter)) ** 2
+        return (odds / (1 + odds))[None]
 
 
 def export_separation(path: Path) -> None:
