@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
+import { resolve } from 'node:path';
 
 import express, { type ErrorRequestHandler } from 'express';
 import { createProxyServer } from 'http-proxy-3';
@@ -12,6 +13,8 @@ import { LOOPBACK } from '../node/loopback';
 import { fileRoutes } from './fileRoutes';
 import { isFromOwnPage } from './guard';
 import { ROUTES } from './routes';
+
+const ICON_DIR = resolve(__dirname, '../../assets/icon');
 
 /** The web app comes from a running Metro or from a folder that Expo exported. */
 export type WebApp = { bundlerUrl: string } | { folder: string };
@@ -43,6 +46,7 @@ export async function startServer({ port = 0, dataDir, web, services }: ServerOp
     isFromOwnPage(request) ? next() : response.sendStatus(403),
   );
   app.use(fileRoutes(dataDir));
+  app.get('/favicon.ico', (_, response) => response.sendFile('favicon.png', { root: ICON_DIR }));
   if ('folder' in web) {
     app.use(express.static(web.folder));
     app.get(ROUTES.app, (_, response) => response.sendFile('index.html', { root: web.folder }));

@@ -8,14 +8,17 @@ import { list, serve, startCli } from './support/cliProcess';
 
 test('serve reports each photo as JSON lines, beside a list, and stops on a signal', async () => {
   const dataDir = scratchFolder();
-  const cli = await serve(dataDir, '--at', '-12.8,-69.3');
+  const cli = await serve(dataDir, '--at', '-12.8,-69.3', '--announce');
   expect(Object.keys(cli.login)).toEqual(['event', 'port', 'user', 'password']);
 
   const takenAt = Date.parse('2026-05-01T12:12:03.450Z');
   const bytes = await sampleShot('scarlet-macaw', { takenAt, utcOffsetMin: -300 });
   await sendShots(cli.login, [{ name: 'IMG_0007.JPG', bytes }]);
-  await cli.until(() => cli.lines.some(({ event }) => event === 'analyzed'));
+  const line = (name: string) => cli.lines.find(({ event }) => event === name);
+  await cli.until(() => line('analyzed') && line('spoken'));
 
+  expect(line('first')).toEqual({ event: 'first', kind: 'lifer', scientificName: 'Ara macao' });
+  expect(line('spoken')).toEqual({ event: 'spoken', text: expect.stringContaining('Macaw') });
   const [saved, analyzed] = cli.lines.filter((line) => line.photo);
   expect([saved?.event, analyzed?.event]).toEqual(['saved', 'analyzed']);
   const photo = analyzed?.photo;
