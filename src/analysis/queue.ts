@@ -53,7 +53,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     return Promise.all(
       findings.map(async (finding) => {
         const id = ports.random.uuid();
-        return { ...finding, id, cropPath: await saveBirdCrop(picture, finding.bbox, id) };
+        return { ...finding, id, cropPath: await saveBirdCrop(picture, finding, id) };
       }),
     );
   }

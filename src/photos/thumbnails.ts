@@ -1,5 +1,7 @@
 import type { Picture } from '@/ports/pixels';
-import { expand, pixelSquareAround } from '@/rules/boxes';
+import { expand } from '@/rules/boxes';
+import { squareOnBird } from '@/rules/framing';
+import type { Finding } from '@/types/detection';
 import type { Box } from '@/types/geometry';
 
 import { thumbPath } from './paths';
@@ -21,7 +23,11 @@ export function saveThumbnail(picture: Picture, photoId: string): Promise<string
   return saveShrunk(picture, frame, THUMB_SIDE, photoId);
 }
 
-export function saveBirdCrop(picture: Picture, bbox: Box, detectionId: string): Promise<string> {
-  const square = pixelSquareAround(expand(bbox, CROP_MARGIN), picture);
+export function saveBirdCrop(
+  picture: Picture,
+  { bbox, headBox }: Pick<Finding, 'bbox' | 'headBox'>,
+  detectionId: string,
+): Promise<string> {
+  const square = squareOnBird(expand(bbox, CROP_MARGIN), headBox, picture);
   return saveShrunk(picture, square, CROP_SIDE, detectionId);
 }

@@ -1,14 +1,14 @@
 import type { Box, Size } from '@/types/geometry';
 
-import { expand } from './boxes';
+import { centreOf, expand, pixelSquareAround } from './boxes';
 
 const BREATHING_ROOM = 0.06;
 const MIDDLE = { x: 0.5, y: 0.5, w: 0, h: 0 };
 
 /** Along one side: a span of `length`, as near the bird's middle as the picture's edges allow. */
-function startOf(length: number, birdFrom: number, birdTo: number): number {
+function startOf(length: number, middle: number): number {
   if (length >= 1) return (1 - length) / 2;
-  return Math.min(1 - length, Math.max(0, (birdFrom + birdTo - length) / 2));
+  return Math.min(1 - length, Math.max(0, middle - length / 2));
 }
 
 function windowOn(box: Box, picture: Size, aspect: number): Box {
@@ -18,9 +18,12 @@ function windowOn(box: Box, picture: Size, aspect: number): Box {
 
   const widthAtFullHeight = (aspect * picture.height) / picture.width;
   const filling = Math.min(1, widthAtFullHeight);
-  const width = Math.max(filling, right - left, (bottom - top) * widthAtFullHeight);
+  // Breathing room alone is not worth a sliver of backdrop.
+  const fits = Math.max(box.w, box.h * widthAtFullHeight) <= filling;
+  const width = fits ? filling : Math.max(right - left, (bottom - top) * widthAtFullHeight);
   const height = width / widthAtFullHeight;
-  return { x: startOf(width, left, right), y: startOf(height, top, bottom), w: width, h: height };
+  const middle = centreOf(box);
+  return { x: startOf(width, middle.x), y: startOf(height, middle.y), w: width, h: height };
 }
 
 function enclosing(boxes: Box[]): Box {
@@ -46,4 +49,15 @@ export function windowOnBird(
 ): Box {
   const onAll = windowOn(enclosing([bird ?? MIDDLE, ...others]), picture, aspect);
   return bird && reachesPast(onAll) ? windowOn(bird, picture, aspect) : onAll;
+}
+
+/** A square of pixels round a bird. Where the picture is too narrow for all of it, the head stays in. */
+export function squareOnBird(bird: Box, head: Box | null, picture: Size): Box {
+  const square = pixelSquareAround(bird, picture);
+  if (!head) return square;
+  const kept = pixelSquareAround(expand(head, BREATHING_ROOM), picture);
+  const slide = (start: number, keptStart: number) =>
+    Math.min(keptStart, Math.max(start, keptStart + kept.w - square.w));
+  const isCut = Math.max(bird.w * picture.width, bird.h * picture.height) > square.w + 1;
+  return isCut ? { ...square, x: slide(square.x, kept.x), y: slide(square.y, kept.y) } : square;
 }

@@ -13,87 +13,25 @@ import { samplePath } from '../../../dev/samples/shots';
 type Percents = [x: number, y: number, w: number, h: number];
 
 /** Where each sample's birds and their heads are. */
-const BIRDS: [SampleName, ...[bird: Percents, head: Percents][]][] = [
-  [
-    'common-kingfisher',
-    [
-      [28, 9, 35, 79],
-      [37, 9, 26, 22],
-    ],
+const BIRDS = {
+  'common-kingfisher': [{ bird: [28, 9, 35, 79], head: [37, 9, 26, 22] }],
+  'purple-heron': [{ bird: [5, 5, 60, 81], head: [44, 54, 21, 14] }],
+  'eurasian-spoonbill': [
+    { bird: [36, 26, 50, 49], head: [36, 26, 17, 13] },
+    { bird: [8, 11, 28, 64], head: [11, 11, 14, 19] },
   ],
-  [
-    'purple-heron',
-    [
-      [5, 5, 60, 81],
-      [44, 54, 21, 14],
-    ],
+  'northern-harrier': [{ bird: [4, 7, 62, 61], head: [42, 52, 12, 16] }],
+  'tawny-owl': [{ bird: [53, 20, 27, 74], head: [53, 20, 21, 22] }],
+  'greylag-goose': [{ bird: [35, 8, 38, 84], head: [42, 8, 13, 24] }],
+  'mute-swan': [
+    { bird: [70, 19, 19, 43], head: [72, 19, 10, 13] },
+    { bird: [15, 24, 17, 41], head: [19, 24, 9, 12] },
   ],
-  [
-    'eurasian-spoonbill',
-    [
-      [36, 26, 50, 49],
-      [36, 26, 17, 13],
-    ],
-    [
-      [8, 11, 28, 64],
-      [11, 11, 14, 19],
-    ],
-  ],
-  [
-    'northern-harrier',
-    [
-      [4, 7, 62, 61],
-      [42, 52, 12, 16],
-    ],
-  ],
-  [
-    'tawny-owl',
-    [
-      [53, 20, 27, 74],
-      [53, 20, 21, 22],
-    ],
-  ],
-  [
-    'greylag-goose',
-    [
-      [35, 8, 38, 84],
-      [42, 8, 13, 24],
-    ],
-  ],
-  [
-    'mute-swan',
-    [
-      [70, 19, 19, 43],
-      [72, 19, 10, 13],
-    ],
-    [
-      [15, 24, 17, 41],
-      [19, 24, 9, 12],
-    ],
-  ],
-  [
-    'eurasian-nuthatch',
-    [
-      [40, 35, 14, 31],
-      [45, 55, 9, 11],
-    ],
-  ],
-  [
-    'collared-aracari',
-    [
-      [4, 13, 37, 76],
-      [13, 13, 28, 18],
-    ],
-  ],
-  [
-    'scarlet-macaw',
-    [
-      [22, 13, 69, 80],
-      [22, 13, 28, 27],
-    ],
-  ],
-  ['no-bird-squirrel'],
-];
+  'eurasian-nuthatch': [{ bird: [40, 35, 14, 31], head: [45, 55, 9, 11] }],
+  'collared-aracari': [{ bird: [4, 13, 37, 76], head: [13, 13, 28, 18] }],
+  'scarlet-macaw': [{ bird: [22, 13, 69, 80], head: [22, 13, 28, 27] }],
+  'no-bird-squirrel': [],
+} satisfies { [Name in SampleName]?: { bird: Percents; head: Percents }[] };
 
 export type Scene = Size & {
   sample: SampleName;
@@ -108,16 +46,17 @@ const toBox = ([x, y, w, h]: Percents): Box => ({ x: x / 100, y: y / 100, w: w /
 export async function storeScenes(dataDir: string): Promise<Scene[]> {
   const pixels = createNodePixels(createNodeFiles(dataDir));
   return Promise.all(
-    BIRDS.map(async ([sample, ...found]) => {
+    (Object.keys(BIRDS) as (keyof typeof BIRDS)[]).map(async (sample) => {
       const picturePath = originalPath(sample, 'sample.jpg');
       mkdirSync(dirname(join(dataDir, picturePath)), { recursive: true });
       copyFileSync(samplePath(sample), join(dataDir, picturePath));
 
       const picture = await pixels.open(picturePath);
       const birds = [];
-      for (const [index, [bird, head]] of found.entries()) {
-        const cropPath = await saveBirdCrop(picture, toBox(bird), `${sample}-${index}`);
-        birds.push({ bbox: toBox(bird), headBox: toBox(head), cropPath });
+      for (const [index, { bird, head }] of BIRDS[sample].entries()) {
+        const boxes = { bbox: toBox(bird), headBox: toBox(head) };
+        const cropPath = await saveBirdCrop(picture, boxes, `${sample}-${index}`);
+        birds.push({ ...boxes, cropPath });
       }
       const thumbPath = await saveThumbnail(picture, sample);
       const { width, height } = picture;
