@@ -13,7 +13,7 @@ import { TripMenu } from '@/components/trip/TripMenu';
 import { useCorePages } from '@/hooks/useCorePages';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
-import type { Trip } from '@/types/trip';
+import type { TripSummary } from '@/types/journal';
 
 function ListHeading() {
   const navigation = useAppNavigation();
@@ -36,7 +36,7 @@ function ListHeading() {
 }
 
 export function JournalScreen() {
-  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
+  const [menuTrip, setMenuTrip] = useState<TripSummary | null>(null);
   const trips = useCorePages(
     ['journal.trips'],
     (core, page) => core.journal.trips(page),
@@ -78,7 +78,7 @@ export function JournalScreen() {
           )
         }
       </Loaded>
-      {menuTrip && <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />}
+      {menuTrip && <TripMenu summary={menuTrip} onClose={() => setMenuTrip(null)} />}
     </Screen>
   );
 }

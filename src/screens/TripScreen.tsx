@@ -22,8 +22,7 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
   const query = useTripSummary(tripId);
   const { setFilter } = usePhotoFilter(tripId);
   const [menuOpen, setMenuOpen] = useState(false);
-  const trip = query.data?.trip;
-  const title = trip && tripTitle(trip);
+  const title = query.data && tripTitle(query.data.trip);
   const gone = query.data === null;
 
   useLayoutEffect(() => {
@@ -72,7 +71,9 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
           )
         }
       </Loaded>
-      {menuOpen && trip && <TripMenu trip={trip} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && query.data && (
+        <TripMenu summary={query.data} onClose={() => setMenuOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -10,14 +10,13 @@ import { t } from '@/i18n/t';
 import { tripTitle } from '@/i18n/tripTitle';
 import { useAppNavigation } from '@/navigation/routes';
 import type { TripSummary } from '@/types/journal';
-import type { Trip } from '@/types/trip';
 
 import { TripPills } from './TripPills';
 import { tripCounts, tripWhen } from './tripWords';
 
 const COVER_ASPECT = 3 / 2;
 
-type Props = { summary: TripSummary; onMenu(trip: Trip): void };
+type Props = { summary: TripSummary; onMenu(summary: TripSummary): void };
 
 export const TripCard = memo(function TripCard({ summary, onMenu }: Props) {
   const navigation = useAppNavigation();
@@ -50,7 +49,7 @@ export const TripCard = memo(function TripCard({ summary, onMenu }: Props) {
           icon="ellipsis-h"
           tone="hint"
           label={t('journal.optionsFor', { name: title })}
-          onPress={() => onMenu(trip)}
+          onPress={() => onMenu(summary)}
           className="absolute right-1 top-0"
         />
       </View>

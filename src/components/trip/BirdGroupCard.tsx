@@ -64,7 +64,7 @@ export function BirdGroupCard({ group, onPress, onMenu }: Props) {
           <Standing group={group} />
         </View>
         <View className="-ml-2 min-w-14 items-center">
-          <Score testID="birds.score" score={group.bestScore} />
+          <Score testID="birds.score" score={best.bird.score} />
         </View>
       </Touchable>
       <IconButton

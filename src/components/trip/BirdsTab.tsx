@@ -79,7 +79,9 @@ export function BirdsTab(props: Props) {
   if (photos === 0) {
     return (
       <Page>
-        <TripOverview {...props} />
+        <View className="-mt-4">
+          <TripOverview {...props} />
+        </View>
         <EmptyTrip trip={trip} />
       </Page>
     );

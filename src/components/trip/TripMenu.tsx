@@ -4,17 +4,20 @@ import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
 import { useDeleteTrip } from '@/hooks/useDeleteTrip';
+import { useScoreAgain } from '@/hooks/useScoreAgain';
 import { useTripControls } from '@/hooks/useTripControls';
 import { t } from '@/i18n/t';
 import { tripTitle } from '@/i18n/tripTitle';
-import type { Trip } from '@/types/trip';
+import type { TripSummary } from '@/types/journal';
 
 import { RenameTripDialog } from './RenameTripDialog';
 
 /** Mounted from the tap that opens it until whatever was chosen in it is over. */
-export function TripMenu({ trip, onClose }: { trip: Trip; onClose(): void }) {
+export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose(): void }) {
+  const { trip } = summary;
   const [step, setStep] = useState<'menu' | 'rename'>('menu');
   const { end } = useTripControls();
+  const scoreAgain = useScoreAgain(summary);
   const remove = useDeleteTrip();
 
   const closeAnd = (act: () => unknown) => () => {
@@ -41,6 +44,15 @@ export function TripMenu({ trip, onClose }: { trip: Trip; onClose(): void }) {
           label={t('journal.rename')}
           onPress={() => setStep('rename')}
         />
+        {scoreAgain.offered && (
+          <ListRow
+            testID="tripMenu.scoreAgain"
+            icon="redo"
+            label={t('journal.scoreAgain')}
+            detail={t('journal.scoreAgainDetail')}
+            onPress={closeAnd(scoreAgain.run)}
+          />
+        )}
         <ListRow
           testID="tripMenu.delete"
           icon="trash-alt"
