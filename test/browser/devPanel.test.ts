@@ -29,9 +29,9 @@ test('the panel beside the app plays the camera and the phone', async () => {
   await see(app, 'feed.score', '80');
 
   await tap(page, 'panel.storage.full');
-  await see(app, 'field.storageWarning');
   await tap(page, firstSample);
   await see(page, 'panel.report', '452');
+  await see(app, 'field.storageWarning');
   await tap(page, 'panel.storage.ample');
   await tap(page, 'panel.wifi');
   await tap(page, 'panel.hotspot');
