@@ -21,13 +21,12 @@ def _halve_weights(graph: onnx.GraphProto) -> None:
             graph.node.insert(0, widen)
 
 
-def export(
+def to_onnx(
     module: torch.nn.Module,
-    path: Path,
     inputs: dict[str, torch.Tensor],
     outputs: list[str],
     free_axes: dict[str, list[int]] | None = None,
-) -> None:
+) -> onnx.ModelProto:
     shapes = [
         dict.fromkeys((free_axes or {}).get(name, []), torch.export.Dim.DYNAMIC) for name in inputs
     ]
@@ -47,5 +46,16 @@ def export(
         node.ClearField("metadata_props")
     model.graph.ClearField("metadata_props")
     model.graph.ClearField("value_info")
+    return model
+
+
+def export(
+    module: torch.nn.Module,
+    path: Path,
+    inputs: dict[str, torch.Tensor],
+    outputs: list[str],
+    free_axes: dict[str, list[int]] | None = None,
+) -> None:
+    model = to_onnx(module, inputs, outputs, free_axes)
     _halve_weights(model.graph)
     onnx.save(model, path)

@@ -1,6 +1,13 @@
 import type { Picture } from '@/ports/pixels';
 import type { Box } from '@/types/geometry';
 
+import { boxFromEdges, boxIn } from './regions';
+
+const CLEAR_SCORE = 0.35;
+const FAINT_SCORE = 0.1;
+/** A finder's graph gives a row for each peak: its score, then its box's four edges. */
+const ROW = 5;
+
 /** A place that is worth a closer look. */
 export type Proposal = {
   box: Box;
@@ -10,3 +17,13 @@ export type Proposal = {
 
 /** Scans one region (0–1). Gives boxes in the whole picture, the likeliest first. */
 export type BirdFinder = (picture: Picture, region: Box) => Promise<Proposal[]>;
+
+export function readPeaks(peaks: Float32Array, region: Box): Proposal[] {
+  const proposals: Proposal[] = [];
+  for (let at = 0; at < peaks.length; at += ROW) {
+    const [score = 0, ...edges] = peaks.subarray(at, at + ROW);
+    if (score < FAINT_SCORE) break;
+    proposals.push({ box: boxIn(region, boxFromEdges(edges)), faint: score < CLEAR_SCORE });
+  }
+  return proposals;
+}

@@ -26,4 +26,7 @@ export type SpeciesNamer = {
 };
 
 /** For each label, what to add to its logit there and then: 0 if it is expected, less if not. */
-export type SpeciesPrior = (position: Position, takenAt: number) => Promise<Float32Array | null>;
+export type SpeciesPrior = (
+  position: Position,
+  takenAt: number | null,
+) => Promise<Float32Array | null>;

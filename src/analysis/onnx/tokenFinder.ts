@@ -1,18 +1,13 @@
 import type { Size } from '@/types/geometry';
 
 import { openBackbone, PATCH } from './backbone';
-import type { BirdFinder, Proposal } from './birdFinder';
+import { type BirdFinder, readPeaks } from './birdFinder';
 import type { PackModels } from './packModels';
-import { boxFromEdges, boxIn } from './regions';
 import { floats } from './tensors';
 
 /** 28 by 19 on a 3:2 frame, where a bird just large enough to score covers ten. */
 const TOKENS_A_SCAN = 532;
 const MOST_ELONGATED = 4;
-const CLEAR_SCORE = 0.35;
-const FAINT_SCORE = 0.1;
-/** The graph gives a row for each peak: its score, then its box's four edges. */
-const ROW = 5;
 
 function scanSize(aspect: number): Size {
   const shape = Math.min(MOST_ELONGATED, Math.max(1 / MOST_ELONGATED, aspect));
@@ -30,13 +25,6 @@ export async function createTokenFinder(models: PackModels): Promise<BirdFinder>
   return async (picture, region) => {
     const size = scanSize((region.w * picture.width) / (region.h * picture.height));
     const { tokens, detail } = await backbone(picture, region, size);
-    const peaks = floats(await head.run({ tokens, detail }), 'peaks');
-    const proposals: Proposal[] = [];
-    for (let at = 0; at < peaks.length; at += ROW) {
-      const [score = 0, ...edges] = peaks.subarray(at, at + ROW);
-      if (score < FAINT_SCORE) break;
-      proposals.push({ box: boxIn(region, boxFromEdges(edges)), faint: score < CLEAR_SCORE });
-    }
-    return proposals;
+    return readPeaks(floats(await head.run({ tokens, detail }), 'peaks'), region);
   };
 }

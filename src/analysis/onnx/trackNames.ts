@@ -24,7 +24,8 @@ export function createTrackNames(
     const confidence = soFar?.naming.candidates[0]?.confidence ?? 0;
     if (soFar && !namer.wantsAnotherLook(soFar.looks.length, confidence)) return soFar;
     const looks = [...(soFar?.looks ?? []), await namer.look(photo.picture, sighting)];
-    const expected = prior && photo.position && (await prior(photo.position, photo.takenAt));
+    const { position, dated, takenAt } = photo;
+    const expected = prior && position && (await prior(position, dated ? takenAt : null));
     return { looks, naming: backOff(await namer.rank(looks, expected), sighting.birdness) };
   }
 
