@@ -1,18 +1,14 @@
 import type { Position } from '@/types/geometry';
 import type { EbirdForm } from '@/types/taxon';
 
+import { tightestFit } from './regions';
+
 const WHOLE_GLOBE = 360 * 180;
 
-/** The size of the smallest of the form's regions that holds the place. */
+/** A form without regions ranks after those at home in the place, and before those that are not. */
 function remoteness({ regions }: EbirdForm, place: Position | null): number {
   if (regions.length === 0) return WHOLE_GLOBE;
-  const sizes = regions
-    .filter(
-      ([south, west, north, east]) =>
-        place && place.lat >= south && place.lat <= north && place.lon >= west && place.lon <= east,
-    )
-    .map(([south, west, north, east]) => (north - south) * (east - west));
-  return Math.min(WHOLE_GLOBE + 1, ...sizes);
+  return Math.min(WHOLE_GLOBE + 1, place ? tightestFit(regions, place) : Infinity);
 }
 
 /** The eBird forms of a lumped species, with the likeliest at that place first. */

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { ANY_BIRD_ID, TAXON_RANKS, type TaxonRank } from '@/types/taxon';
 
+import { regionSchema } from './regions';
+
 /** The two files have these names both among the assets and on the file host. */
 export const EDITION_NAME = 'taxa-edition.json';
 export const LIST_NAME = 'taxa.json';
@@ -20,7 +22,6 @@ export const editionSchema = z.object({
 const id = z.int().nonnegative();
 const name = z.string().min(1).max(200);
 const speed = z.int().positive();
-const region = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 
 /** Rows are arrays, to keep the list small. `folded` text has been through `foldName`. */
 export type TaxonRow = [
@@ -62,7 +63,7 @@ const listShape = z.object({
   /** Species id, kind and another name for it, folded. */
   aliases: z.array(z.tuple([id, z.enum(['scientific', 'english']), name])),
   /** Species id, then eBird's code, scientific name, English name and regions, where they differ. */
-  ebirdForms: z.array(z.tuple([id, name, name, name, z.array(region)])),
+  ebirdForms: z.array(z.tuple([id, name, name, name, z.array(regionSchema)])),
   /** The id of a species that eBird's list lacks, and of the species it was split from. */
   splits: z.array(z.tuple([id, id])),
   /** Every folded word of the names above, commonest first, for mending typos. */

@@ -6,6 +6,8 @@ import { confidence, species } from './naming';
 import { cover, flight } from './poses';
 import { catchlight } from './quality/catchlight';
 import { sharpness } from './quality/sharpness';
+import { countries } from './range/countries';
+import { places, strays } from './range/places';
 import { type Section, share } from './section';
 import { bursts } from './tracking';
 
@@ -26,6 +28,9 @@ export const SECTIONS = new Map<string, Section>([
   ['no-bird', falseAlarms],
   ['species', species],
   ['confidence', confidence],
+  ['range', countries],
+  ['place', places],
+  ['strays', strays],
   ['flight', flight],
   ['cover', cover],
   ['sharpness', sharpness],

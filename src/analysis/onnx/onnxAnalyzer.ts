@@ -23,7 +23,7 @@ type Options = {
 };
 
 async function assemble(models: PackModels, { lineages, newId }: Options): Promise<Analyzer> {
-  const { find, namer, prior } = await openPackRoles(models, lineages);
+  const { find, namer, prior } = await openPackRoles(models);
   const inspect = await createInspector(models);
   const meter = await createQualityMeter(models);
   const track = createTracker(createSearch(find, inspect), inspect, newId);

@@ -1,0 +1,1 @@
+"""Where and when each bird is expected: a coarse, model-labelled table that both packs carry."""
