@@ -69,6 +69,41 @@ CREATE TABLE `discards` (
 	`path` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `clockShifts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`cameraModel` text,
+	`cameraSerial` text,
+	`fromCameraTime` text NOT NULL,
+	`toCameraTime` text NOT NULL,
+	`shiftMs` integer NOT NULL,
+	`utcOffsetMin` integer,
+	`clockSet` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `filings` (
+	`photoId` text PRIMARY KEY NOT NULL,
+	`importId` text,
+	`fileOffsetMin` integer,
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `importTrips` (
+	`tripId` text PRIMARY KEY NOT NULL,
+	`importId` text NOT NULL,
+	`zoneKnown` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`tripId`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `tripsByImport` ON `importTrips` (`importId`);--> statement-breakpoint
+CREATE TABLE `shiftedPhotos` (
+	`shiftId` text NOT NULL,
+	`photoId` text NOT NULL,
+	PRIMARY KEY(`shiftId`, `photoId`),
+	FOREIGN KEY (`shiftId`) REFERENCES `clockShifts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shiftsByPhoto` ON `shiftedPhotos` (`photoId`);--> statement-breakpoint
 CREATE TABLE `lifeEntries` (
 	`taxonId` integer PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
