@@ -1,4 +1,4 @@
-import { updatePhoto, type PhotoRow } from '@/db/photos';
+import { findPhoto, updatePhoto, type PhotoRow } from '@/db/photos';
 import {
   claimForAnalysis,
   failPicture,
@@ -38,6 +38,13 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
   async function outline(photo: PhotoRow, picture: Picture) {
     const { width, height } = picture;
     return { width, height, thumbPath: await saveThumbnail(picture, photo.id) };
+  }
+
+  async function saveOutline(photo: PhotoRow, picture: Picture): Promise<void> {
+    const outlined = await outline(photo, picture);
+    await updatePhoto(db, photo.id, outlined);
+    // Its trip may have been deleted while the thumbnail was made.
+    if (!(await findPhoto(db, photo.id))) await ports.files.remove(outlined.thumbPath);
   }
 
   async function findBirds(photo: PhotoRow, picture: Picture) {
@@ -87,7 +94,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
       // A retried photo that still cannot be opened keeps its first, more exact reason.
       if (!picture) await fail(photo, photo.error ?? 'unreadable');
       else if (canAnalyze) await analyze(photo, picture);
-      else await updatePhoto(db, photo.id, await outline(photo, picture));
+      else await saveOutline(photo, picture);
     } catch (error) {
       ports.onError(error);
       await fail(photo, 'analysisFailed');

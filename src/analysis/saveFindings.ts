@@ -44,7 +44,7 @@ async function storeBirds(tx: Db, photo: PhotoRow, birds: Required<FoundBird>[])
       await updateDetections(tx, ['taxonId', 'confidence', 'candidates', 'dismissed'], renamings);
       await rejudge(tx, photoIds);
     }
-    return { litter: cropsOf(unused), changedOthers };
+    return { litter: cropsOf(unused), changedOthers, isRepeat };
   });
 }
 
@@ -52,7 +52,7 @@ async function store(tx: Db, { photoId, picture, birds: found }: AnalysisResult)
   const photo = await findPhoto(tx, photoId);
   if (photo?.analysisState !== 'analyzing') {
     const thumb = !photo && picture.thumbPath ? [picture.thumbPath] : [];
-    return { arrival: null, litter: [...thumb, ...cropsOf(found)], changedOthers: false };
+    return { litter: [...thumb, ...cropsOf(found)], saved: null };
   }
   const taxonIds = found.map((bird) => bird.taxonId);
   const before = await listStandings(tx, photo, taxonIds);
@@ -61,10 +61,10 @@ async function store(tx: Db, { photoId, picture, birds: found }: AnalysisResult)
     ...bird,
     dismissed: before.some(({ taxonId, dismissed }) => dismissed && taxonId === bird.taxonId),
   }));
-  const stored = await storeBirds(tx, photo, birds);
+  const { litter, ...stored } = await storeBirds(tx, photo, birds);
   await updatePhoto(tx, photoId, { ...picture, analysisState: 'done', error: null, attempts: 0 });
   const after = await listStandings(tx, photo, taxonIds);
-  return { ...stored, arrival: { tripId: photo.tripId, birds, before, after } };
+  return { litter, saved: { ...stored, tripId: photo.tripId, birds, before, after } };
 }
 
 export function createSaveFindings(
@@ -72,15 +72,15 @@ export function createSaveFindings(
   { sweeper, report }: { sweeper: Sweeper; report(arrival: Arrival): void },
 ): SaveFindings {
   return async (result) => {
-    const { arrival, litter, changedOthers } = await transact(async (tx) => {
+    const { litter, saved } = await transact(async (tx) => {
       const stored = await store(tx, result);
       await discardFiles(tx, stored.litter);
       return stored;
     });
     if (litter.length > 0) sweeper.wake();
-    if (changedOthers) events.changed('lifeList');
-    if (!arrival) return;
+    if (!saved) return;
     events.emit({ type: 'analyzed', photoId: result.photoId });
-    report(arrival);
+    if (saved.changedOthers) events.changed('lifeList');
+    if (!saved.isRepeat) report(saved);
   };
 }

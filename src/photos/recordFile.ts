@@ -2,6 +2,7 @@ import type { Db } from '@/db/database';
 import { deleteFile, insertFile, type FileRow } from '@/db/photoFiles';
 import { findPhoto, insertPhoto, updatePhoto, type PhotoRow } from '@/db/photos';
 import { findTrackPosition } from '@/db/trackPoints';
+import { revise } from '@/firsts/revise';
 import type { CorePorts } from '@/ports/core';
 import { stemOf } from '@/rules/fileNames';
 import type { Filing } from '@/trips/filing';
@@ -109,7 +110,9 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
       next.picturePath = stored.picturePath ?? photo.picturePath;
       next.filePath = stored.originalPath ?? next.picturePath ?? photo.filePath;
     }
-    await updatePhoto(tx, photo.id, next);
+    const save = () => updatePhoto(tx, photo.id, next);
+    // A photo that waits to be analysed again has birds already, and may now have another trip.
+    await (fresh ? revise(tx, [photo.id], save) : save());
     if (replaces) await deleteFile(tx, replaces.id);
 
     const oldPreview = photo.format === 'raw' ? photo.picturePath : null;

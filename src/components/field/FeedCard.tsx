@@ -29,8 +29,6 @@ function Outcome({ photo }: { photo: Photo }) {
       return <Icon name="hourglass-half" size={16} tone="hint" />;
     case 'analyzing':
       return <Spinner />;
-    case 'failed':
-      return null;
     default:
       return score === null ? null : (
         <Appear pop>
@@ -49,11 +47,36 @@ function remarks(photo: Photo): string {
   );
 }
 
-function Summary({ row }: { row: FeedRow }) {
-  const { photo, frames } = row;
+function Words({ photo }: { photo: Photo }) {
   const [bird] = photo.detections;
   const remark = remarks(photo);
   const time = formatTime(photo.takenAt, photo.utcOffsetMin);
+  return (
+    <View className="flex-1 gap-0.5">
+      <Text testID="feed.name" variant="strong" tone={bird ? 'ink' : 'soft'}>
+        {photoTitle(photo)}
+      </Text>
+      {remark !== '' && (
+        <Text
+          testID="feed.remark"
+          variant="caption"
+          tone={photo.analysisState === 'failed' ? 'error' : 'soft'}
+        >
+          {remark}
+        </Text>
+      )}
+      <Text variant="caption" tone="soft" numberOfLines={1}>
+        {bird
+          ? joinFacts(time, !!photo.shutterS && formatShutter(photo.shutterS))
+          : joinFacts(photo.name, time)}
+      </Text>
+    </View>
+  );
+}
+
+function Summary({ row }: { row: FeedRow }) {
+  const { photo, frames } = row;
+  const [bird] = photo.detections;
   return (
     <>
       <Thumbnail
@@ -71,27 +94,13 @@ function Summary({ row }: { row: FeedRow }) {
           />
         )}
       </Thumbnail>
-      <View className="flex-1 gap-0.5">
-        <Text testID="feed.name" variant="strong" tone={bird ? 'ink' : 'soft'}>
-          {photoTitle(photo)}
-        </Text>
-        {remark !== '' && (
-          <Text
-            testID="feed.remark"
-            variant="caption"
-            tone={photo.analysisState === 'failed' ? 'error' : 'soft'}
-          >
-            {remark}
-          </Text>
-        )}
-        <Text variant="caption" tone="soft" numberOfLines={1}>
-          {bird
-            ? joinFacts(time, !!photo.shutterS && formatShutter(photo.shutterS))
-            : joinFacts(photo.name, time)}
-        </Text>
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Words photo={photo} />
+          <Outcome photo={photo} />
+        </View>
         <FeedPills row={row} />
       </View>
-      <Outcome photo={photo} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { BestPill, FirstPill, MarkPill } from '@/components/kit/PhotoPills';
 import { Text } from '@/components/kit/Text';
 import type { FeedRow, Highlight } from '@/types/feed';
 
-const ROW = 'flex-row flex-wrap items-center gap-1';
+const ROW = 'mt-1 flex-row flex-wrap items-center gap-1';
 
 function Pills({ first, best }: Highlight) {
   return (
@@ -21,12 +21,14 @@ export function FeedPills({ row: { photo, highlights } }: { row: FeedRow }) {
   const others = highlights.filter((highlight) => highlight !== own);
   return (
     <>
-      <View className={ROW}>
-        {own && <Pills {...own} />}
-        <MarkPill mark={photo.mark} />
-      </View>
+      {(own || photo.mark !== 'none') && (
+        <View className={ROW}>
+          {own && <Pills {...own} />}
+          <MarkPill mark={photo.mark} />
+        </View>
+      )}
       {others.map((highlight) => (
-        <View key={highlight.taxonId} testID="feed.otherBird" className="mt-1 gap-0.5">
+        <View key={highlight.taxonId} testID="feed.otherBird" className="mt-2">
           <Text variant="label">{highlight.commonName}</Text>
           <View className={ROW}>
             <Pills {...highlight} />
