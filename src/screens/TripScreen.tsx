@@ -8,6 +8,7 @@ import { Segments } from '@/components/kit/Segments';
 import { BirdsTab } from '@/components/trip/BirdsTab';
 import { PhotosTab } from '@/components/trip/PhotosTab';
 import { TripMenu } from '@/components/trip/TripMenu';
+import { useIsShown } from '@/hooks/useIsShown';
 import { usePhotoFilter } from '@/hooks/usePhotoFilter';
 import { useTripSummary } from '@/hooks/useTripSummary';
 import { t } from '@/i18n/t';
@@ -23,7 +24,8 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
   const { setFilter } = usePhotoFilter(tripId);
   const [menuOpen, setMenuOpen] = useState(false);
   const title = query.data && tripTitle(query.data.trip);
-  const gone = query.data === null;
+  // Only on fresh data, since a trip that was deleted can come back with a backup.
+  const gone = useIsShown() && query.data === null && !query.isStale;
 
   useLayoutEffect(() => {
     if (!title) return;
