@@ -5,6 +5,8 @@ import type { FilesPort } from '@/ports/files';
 import type { Connection, Received, ReceiveLimits } from '@/ports/sockets';
 import { SECOND } from '@/utils/time';
 
+import { uriOf } from './storage';
+
 /** Pausing would let the close overtake the data, so what comes early is held in memory. */
 const MAX_HELD_BYTES = 32 << 20;
 const LINGER_MS = 5 * SECOND;
@@ -72,7 +74,7 @@ export function toConnection(socket: TcpSocket.Socket, files: FilesPort): Connec
     const fail = (reason: Received['outcome']) => finish((failure = reason));
 
     await files.append(path, '').catch(() => fail('writeFailed'));
-    const file = new File('file:///', files.nativePath(path));
+    const file = new File(uriOf(files.nativePath(path)));
     if (!gone) socket.setTimeout(limits.idleMs);
     consume((chunk) => {
       if (failure) return;

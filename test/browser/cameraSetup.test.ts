@@ -42,7 +42,7 @@ test('the login on screen works, and the test follows the camera step by step', 
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   expect(copied).toMatch(/PASS \*{4}[^]*STOR IMG_0042\.JPG[^]*226/);
   expect(copied).not.toContain(login.password);
-  await page.keyboard.press('Escape');
+  await tap(page, 'sheet.close');
 
   await tap(page, 'camera.restartTest');
   await see(page, 'camera.state', 'Waiting for camera');

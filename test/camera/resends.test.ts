@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { truncateSync } from 'node:fs';
 
 import fc from 'fast-check';
+
+import { MAX_FILE_BYTES } from '@/rules/storage';
 
 import type { TestCamera } from '../../dev/camera/testCamera';
 import { ADAPTERS } from './support/adapters';
@@ -97,6 +100,15 @@ describe.each(ADAPTERS)('broken links and resends on $name', (adapter) => {
     const shots = [PHOTO, jpegLike()];
     for (const bytes of shots) await camera.upload('a.jpg', bytes, { verb: 'APPE' });
     expect(ftp.contents()).toEqual(hex(...shots));
+  });
+
+  test('a file that grows past the size limit gets 552', async () => {
+    const ftp = await startTestServer(adapter);
+    const camera = await ftp.camera();
+    await camera.upload('movie.mp4', JPEG_START);
+    truncateSync(ftp.files.nativePath(ftp.saved[0]?.path ?? ''), MAX_FILE_BYTES - 2);
+    expect((await camera.upload('movie.mp4', JPEG_START, { verb: 'APPE' })).code).toBe(552);
+    expect(ftp.tempSizes()).toEqual([]);
   });
 
   test('keeps only the latest parts', async () => {

@@ -12,10 +12,7 @@ export type Adapter = { name: string; create(files: FilesPort): SocketsPort };
 
 /** The one call of expo-file-system that the sockets adapter makes. */
 class File {
-  constructor(
-    _root: string,
-    private readonly path: string,
-  ) {}
+  constructor(private readonly path: string) {}
 
   write(content: string, { encoding, append }: { encoding: 'base64'; append: boolean }): void {
     writeFileSync(this.path, content, { encoding, flag: append ? 'a' : 'w' });
@@ -31,6 +28,7 @@ function onPhone(platform: Platform, files: FilesPort): SocketsPort {
   });
   jest.resetModules();
   jest.doMock('expo-file-system', () => ({ File }));
+  jest.doMock('@/phone/storage', () => ({ uriOf: (path: string) => path }));
   jest.doMock('react-native', () => ({
     NativeModules: { TcpSockets: native.module },
     NativeEventEmitter: native.NativeEventEmitter,
