@@ -4,6 +4,7 @@ import { createReanalysis } from '@/analysis/reanalysis';
 import { createSaveFindings } from '@/analysis/saveFindings';
 import { createCameraService } from '@/camera/cameraService';
 import { createLockedReceiving } from '@/camera/lockedReceiving';
+import { createBurstService } from '@/culling/burstService';
 import { createMarkService } from '@/culling/markService';
 import { createNameService } from '@/culling/nameService';
 import { createFieldService } from '@/field/fieldService';
@@ -11,6 +12,10 @@ import { createFirstsService } from '@/firsts/firstsService';
 import { createNewsDesk } from '@/firsts/news';
 import { createImportService } from '@/imports/importService';
 import { createJournalService } from '@/journal/journalService';
+import { createLightService } from '@/light/lightService';
+import { createPlaceService } from '@/light/placeService';
+import { createLocator } from '@/location/locator';
+import { createTracker } from '@/location/tracker';
 import { createModelService } from '@/models/modelService';
 import { createIntake } from '@/photos/intake';
 import { createPhotoService } from '@/photos/photoService';
@@ -21,7 +26,9 @@ import { createRemovalService } from '@/removal/removalService';
 import { createSweeper } from '@/removal/sweeper';
 import { openServiceContext } from '@/serviceContext';
 import { createTaxaService } from '@/taxa/taxaService';
+import { createCameraClockService } from '@/trips/cameraClockService';
 import { createFiling } from '@/trips/filing';
+import { createLifeCycle } from '@/trips/lifeCycle';
 import { createTripService } from '@/trips/tripService';
 import type { Settings } from '@/types/settings';
 
@@ -37,7 +44,11 @@ export async function createCore(ports: CorePorts) {
 
   const taxa = await createTaxaService(context);
   const models = await createModelService(context);
-  const trips = createTripService(context);
+  const lifeCycle = await createLifeCycle(context);
+  const filing = createFiling(context, lifeCycle);
+  const trips = createTripService(context, lifeCycle, filing);
+  const locator = createLocator(context);
+  const tracker = createTracker(context, lifeCycle, locator);
   const sweeper = createSweeper(context);
   const announcer = createAnnouncer(context);
   const report = createNewsDesk(events, announcer.hear);
@@ -52,7 +63,7 @@ export async function createCore(ports: CorePorts) {
     saveFindings: createSaveFindings(context, { sweeper, report }),
   });
 
-  const intake = await createIntake(context, createFiling(context));
+  const intake = await createIntake(context, filing);
   const imports = createImportService(context, intake);
   const camera = await createCameraService(context, intake);
   const field = createFieldService(context, {
@@ -65,6 +76,8 @@ export async function createCore(ports: CorePorts) {
   });
 
   context.onClose(ports.network.onChange(() => events.changed('network')));
+  // The user may have freed space in another app meanwhile.
+  context.onClose(ports.phone.onWake(() => events.changed('storage', 'network')));
   await queue.start();
   intake.start();
 
@@ -84,11 +97,16 @@ export async function createCore(ports: CorePorts) {
     lockedReceiving: createLockedReceiving(context).api,
     field: field.api,
     trips: trips.api,
+    cameraClock: createCameraClockService(context).api,
+    location: locator.api,
+    light: createLightService(context, locator).api,
+    places: createPlaceService(context).api,
     photos: createPhotoService(context).api,
     imports: imports.api,
     journal: createJournalService(context).api,
     analysis: createReanalysis(context).api,
     firsts: createFirstsService(context).api,
+    bursts: createBurstService(context).api,
     marks: createMarkService(context).api,
     names: createNameService(context).api,
     removal: createRemovalService(context, sweeper).api,
@@ -97,6 +115,8 @@ export async function createCore(ports: CorePorts) {
   /** Resolves when every photo that has come in is filed and, where it can be, analysed. */
   async function idle(): Promise<void> {
     await intake.idle();
+    await lifeCycle.idle();
+    await tracker.idle();
     await queue.idle();
     await Promise.all([sweeper.idle(), announcer.idle(), lockCard.idle()]);
   }

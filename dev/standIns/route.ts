@@ -1,8 +1,7 @@
+import { distanceM } from '@/rules/track';
 import type { Position } from '@/types/geometry';
 
 export type Route = readonly [Position, ...Position[]];
-
-const METRES_PER_DEGREE = 111_320;
 
 /** A loop of about 3 km through the reedbeds and along the beach at Minsmere, Suffolk. */
 export const MARSH_LOOP: Route = [
@@ -19,18 +18,12 @@ export const MARSH_LOOP: Route = [
   { lat: 52.2472, lon: 1.6177 },
 ];
 
-/** The legs of a walk are short, so the earth may be taken as flat. */
-function legLengthM(from: Position, to: Position): number {
-  const east = (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180);
-  return Math.hypot(east, to.lat - from.lat) * METRES_PER_DEGREE;
-}
-
 /** Where someone is after walking so far along the route; at its end they stand still. */
 export function alongRoute([start, ...rest]: Route, metres: number) {
   let from = start;
   let left = Math.max(0, metres);
   for (const to of rest) {
-    const length = legLengthM(from, to);
+    const length = distanceM(from, to);
     if (left < length) {
       const part = left / length;
       const lat = from.lat + (to.lat - from.lat) * part;

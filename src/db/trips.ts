@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { Trip } from '@/types/trip';
 
@@ -16,22 +16,35 @@ export async function findTrip(db: Db, id: string): Promise<Trip | null> {
   return (await db.select().from(trips).where(eq(trips.id, id)).get()) ?? null;
 }
 
-/** The real trip, latest start first, whose window holds `at` or ended at most `graceMs` before. */
-export async function findTripAround(db: Db, at: number, graceMs = 0): Promise<Trip | null> {
-  const trip = await db
+export type Span = { from: number; to: number };
+
+/** The trip's window reaches into the span in the placeholders `from` and `to`. */
+export const touchesSpan = and(
+  lte(trips.startedAt, sql.placeholder('to')),
+  or(isNull(trips.endedAt), gte(trips.endedAt, sql.placeholder('from'))),
+);
+
+export function widened({ from, to }: Span, byMs: number): Span {
+  return { from: from - byMs, to: to + byMs };
+}
+
+const touchingQuery = built((db) => {
+  const madeByImport = sql`exists (
+    select 1 from importTrips where tripId = trips.id and importId = ${sql.placeholder('importId')})`;
+  return db
     .select()
     .from(trips)
-    .where(
-      and(
-        eq(trips.isDemo, false),
-        lte(trips.startedAt, at),
-        or(isNull(trips.endedAt), gte(trips.endedAt, at - graceMs)),
-      ),
-    )
-    .orderBy(desc(trips.startedAt))
-    .limit(1)
-    .get();
-  return trip ?? null;
+    .where(and(touchesSpan, eq(trips.isDemo, false), sql`not ${madeByImport}`))
+    .prepare();
+});
+
+/** The real trips that reach into a span, apart from those that the given import made. */
+export async function listTripsTouching(
+  db: Db,
+  span: Span,
+  importId: string | null = null,
+): Promise<Trip[]> {
+  return touchingQuery(db).all({ ...span, importId });
 }
 
 export async function insertTrip(db: Db, trip: typeof trips.$inferInsert): Promise<Trip> {

@@ -26,3 +26,9 @@ export async function insertUpload(db: Db, upload: UploadRow): Promise<void> {
 export async function deleteUpload(db: Db, id: string): Promise<void> {
   await db.delete(uploads).where(eq(uploads.id, id));
 }
+
+export async function listUploadTimes(db: Db): Promise<number[]> {
+  const { arrivedAt } = uploads;
+  const rows = await db.select({ arrivedAt }).from(uploads).orderBy(arrivedAt);
+  return rows.map((row) => row.arrivedAt);
+}

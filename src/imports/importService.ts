@@ -14,6 +14,7 @@ export function createImportService({ ports }: ServiceContext, intake: Intake) {
     /** Takes in the photos among these files and folders, and counts what became of each file. */
     async run(paths: string[]) {
       const counts = { added: 0, joined: 0, duplicate: 0, skipped: 0 };
+      const importId = random.uuid();
       for (const path of paths) {
         const entry = await files.stat(path);
         if (!entry) throw new Error(`There is no file or folder at ${path}.`);
@@ -22,6 +23,7 @@ export function createImportService({ ports }: ServiceContext, intake: Intake) {
             ...file,
             id: random.uuid(),
             source: 'files',
+            importId,
             arrivedAt: clock.now(),
             settle: async (_, outcome) => {
               counts[outcome.kind] += 1;

@@ -25,6 +25,8 @@ export type Arrival = {
   path: string;
   source: PhotoSource;
   arrivedAt: number;
+  /** The same for every file of one import, so that the trips it makes grow with it. */
+  importId?: string;
   /** Keep only the embedded JPEG of a RAW. */
   previewsOnly?: boolean;
   /** Runs in the transaction that records the outcome, so the caller's books never disagree. */

@@ -1,11 +1,10 @@
 import type { Db } from '@/db/database';
 import { deleteFile, insertFile, type FileRow } from '@/db/photoFiles';
 import { findPhoto, insertPhoto, updatePhoto, type PhotoRow } from '@/db/photos';
-import { findTrackPosition } from '@/db/trackPoints';
 import { revise } from '@/firsts/revise';
 import type { CorePorts } from '@/ports/core';
 import { stemOf } from '@/rules/fileNames';
-import type { Filing } from '@/trips/filing';
+import type { Filing, Placement, Shot } from '@/trips/filing';
 import type { AnalysisState, PhotoSource } from '@/types/photo';
 
 import type { Inspected } from './inspectFile';
@@ -18,6 +17,7 @@ export type StoredFile = {
   file: Inspected;
   source: PhotoSource;
   arrivedAt: number;
+  importId?: string;
   originalPath: string | null;
   picturePath: string | null;
   match: Exclude<Match, { kind: 'duplicate' }>;
@@ -45,23 +45,31 @@ function takesOver(photo: PhotoRow, { file }: StoredFile, replaces: FileRow | nu
   return photo.format === 'raw' && file.format === 'jpeg' && photo.analysisState !== 'analyzing';
 }
 
+function shotOf({ file, source, arrivedAt, importId }: StoredFile, photoId: string): Shot {
+  const { facts, cameraTime } = file;
+  const live = source === 'ftp';
+  return {
+    photoId,
+    live,
+    importId,
+    body: { cameraModel: facts?.model ?? null, cameraSerial: facts?.serial ?? null },
+    cameraTime,
+    utcOffsetMin: facts?.utcOffsetMin ?? facts?.makerUtcOffsetMin ?? null,
+    fallbackAt: (live ? null : file.modifiedAt) ?? arrivedAt,
+    arrivedAt,
+  };
+}
+
 /** Writes the rows for stored files: a new photo in its trip, or one more file of a photo. */
 export function createRecorder(ports: CorePorts, filing: Filing) {
   const liveGroupOf = createLiveGroups();
 
-  async function describe(tx: Db, stored: StoredFile) {
+  function describe(stored: StoredFile, placement: Placement) {
     const { file, source, arrivedAt } = stored;
     const { facts, cameraTime, fault } = file;
+    const { tripId, takenAt, utcOffsetMin } = placement;
     const live = source === 'ftp';
-    const { tripId, takenAt, utcOffsetMin } = await filing.place(tx, {
-      live,
-      cameraTime,
-      utcOffsetMin: facts?.utcOffsetMin ?? facts?.makerUtcOffsetMin ?? null,
-      fallbackAt: (live ? null : file.modifiedAt) ?? arrivedAt,
-      arrivedAt,
-    });
-    const position =
-      facts?.position ?? (await findTrackPosition(tx, tripId, takenAt)) ?? ports.assumedPosition;
+    const position = facts?.position ?? placement.position ?? ports.assumedPosition;
     return {
       tripId,
       source,
@@ -92,9 +100,27 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
   }
 
   async function add(tx: Db, stored: StoredFile): Promise<Recorded> {
-    const photo = { id: ports.random.uuid(), ...(await describe(tx, stored)) };
-    await insertPhoto(tx, photo);
-    return { photoId: photo.id, tripId: photo.tripId, fresh: true, obsolete: [] };
+    const id = ports.random.uuid();
+    const { tripId } = await filing.place(tx, shotOf(stored, id), (placement) =>
+      insertPhoto(tx, { id, ...describe(stored, placement) }),
+    );
+    return { photoId: id, tripId, fresh: true, obsolete: [] };
+  }
+
+  /** The photo stays where it is, unless this file is the first to give its date. */
+  async function renew(tx: Db, stored: StoredFile, photo: PhotoRow): Promise<PhotoRow> {
+    const next = { ...photo };
+    const save = (placement: Placement) =>
+      updatePhoto(tx, photo.id, Object.assign(next, describe(stored, placement)));
+    const { lat, lon } = photo;
+    if (photo.cameraTime === stored.file.cameraTime) {
+      await save({ ...photo, position: lat === null || lon === null ? null : { lat, lon } });
+    } else {
+      const shot = { ...shotOf(stored, photo.id), formerTripId: photo.tripId };
+      // A photo that waits to be analysed again has birds already.
+      await filing.place(tx, shot, (placement) => revise(tx, [photo.id], () => save(placement)));
+    }
+    return next;
   }
 
   async function join(
@@ -104,15 +130,12 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
     replaces: FileRow | null,
   ): Promise<Recorded> {
     const fresh = takesOver(photo, stored, replaces);
-    const next = { ...photo };
-    if (fresh) Object.assign(next, await describe(tx, stored));
-    else if (replaces?.path === photo.filePath || !photo.picturePath) {
+    const next = fresh ? await renew(tx, stored, photo) : { ...photo };
+    if (!fresh && (replaces?.path === photo.filePath || !photo.picturePath)) {
       next.picturePath = stored.picturePath ?? photo.picturePath;
       next.filePath = stored.originalPath ?? next.picturePath ?? photo.filePath;
+      await updatePhoto(tx, photo.id, next);
     }
-    const save = () => updatePhoto(tx, photo.id, next);
-    // A photo that waits to be analysed again has birds already, and may now have another trip.
-    await (fresh ? revise(tx, [photo.id], save) : save());
     if (replaces) await deleteFile(tx, replaces.id);
 
     const oldPreview = photo.format === 'raw' ? photo.picturePath : null;

@@ -12,3 +12,24 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** Cuts items that are in order wherever two neighbours are more than `gap` apart. */
+export function splitAtGaps<Item>(
+  items: Item[],
+  valueOf: (item: Item) => number,
+  gap: number,
+): [Item, ...Item[]][] {
+  const runs: [Item, ...Item[]][] = [];
+  let previous = -Infinity;
+  for (const item of items) {
+    if (valueOf(item) - previous > gap) runs.push([item]);
+    else runs.at(-1)?.push(item);
+    previous = valueOf(item);
+  }
+  return runs;
+}
+
+/** The item with the lowest value; of equals, the first. */
+export function leastBy<Item>(items: [Item, ...Item[]], valueOf: (item: Item) => number): Item {
+  return items.reduce((least, item) => (valueOf(item) < valueOf(least) ? item : least));
+}

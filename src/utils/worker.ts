@@ -20,7 +20,7 @@ export function createWorker(
     while (woken && !stopped) {
       woken = false;
       const worked = await step().catch(onError);
-      if (worked) woken = true;
+      if (worked === true) woken = true;
     }
     running = null;
   }

@@ -1,0 +1,3 @@
+import type { Position } from './geometry';
+
+export type TrackPoint = Position & { t: number; accuracyM: number };
