@@ -10,6 +10,8 @@ export type CoreQueryOptions = {
   enabled?: boolean;
   /** Goes on showing the last key's data while a new key loads, as a filter or search should. */
   keepPrevious?: boolean;
+  /** Forgotten as soon as nothing shows it, for keys that change with every frame or letter. */
+  fleeting?: boolean;
 };
 
 /** Reads from the core, and again whenever one of the topics changes while the screen shows. */
@@ -17,7 +19,7 @@ export function useCoreQuery<Data>(
   key: QueryKey,
   load: (core: Core) => Promise<Data>,
   topics: readonly Topic[],
-  { enabled = true, keepPrevious }: CoreQueryOptions = {},
+  { enabled = true, keepPrevious, fleeting }: CoreQueryOptions = {},
 ) {
   const core = useCore();
   const shown = useIsShown();
@@ -27,5 +29,6 @@ export function useCoreQuery<Data>(
     meta: { topics },
     enabled: enabled && shown,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...(fleeting && { gcTime: 0 }),
   });
 }

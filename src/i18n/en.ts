@@ -13,3 +13,5 @@ export { pocket } from './en/pocket';
 export { coach } from './en/coach';
 export { journal } from './en/journal';
 export { trip } from './en/trip';
+export { naming } from './en/naming';
+export { bursts } from './en/bursts';

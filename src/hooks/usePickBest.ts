@@ -1,0 +1,36 @@
+import { useConfirm } from '@/context/ConfirmContext';
+import { useCore } from '@/context/CoreContext';
+import { useToast } from '@/context/ToastContext';
+import { t } from '@/i18n/t';
+import type { BurstScope } from '@/types/culling';
+import type { MarkChange } from '@/types/photo';
+
+import { useAction } from './useAction';
+
+export function countPlan(plan: MarkChange[]) {
+  const picks = plan.filter((change) => change.mark === 'pick').length;
+  return { picks, rejects: plan.length - picks };
+}
+
+/** "Pick the best, reject the rest" for a screen with no Undo button of its own, so it asks first. */
+export function usePickBest() {
+  const core = useCore();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const undo = useAction((way: MarkChange[]) => core.marks.set(way), t('common.saveFailed'));
+
+  return useAction(async (scope: BurstScope) => {
+    const plan = await core.bursts.planPickBest(scope);
+    if (plan.length === 0) return toast(t('bursts.nothing'));
+    const agreed = await confirm({
+      title: t('bursts.question', countPlan(plan)),
+      message: t('bursts.explanation'),
+      confirmLabel: t('bursts.confirm', { count: plan.length }),
+    });
+    if (!agreed) return;
+    const way = await core.marks.set(plan);
+    toast(t('bursts.done', countPlan(plan)), {
+      action: { label: t('common.undo'), onPress: () => undo.run(way) },
+    });
+  }, t('common.saveFailed'));
+}

@@ -1,0 +1,23 @@
+export const bursts = {
+  pickBest: 'Pick the best, reject the rest',
+  pickBestShort: 'Pick best',
+  inThisBurst: 'In this burst',
+  inSpecies: 'In every burst of {name}',
+  inTrip: 'In every burst of this trip',
+  question: 'Pick {picks} and reject {rejects}?',
+  explanation:
+    'The best frame of each burst becomes a Pick and its other frames Rejects. Your own marks and single shots stay as they are, and nothing is deleted.',
+  confirm: { one: 'Mark {count} frame', other: 'Mark {count} frames' },
+  done: '{picks} picked, {rejects} rejected.',
+  nothing: 'There is no burst left to mark here.',
+  compare: 'Compare',
+  compareBurst: 'Compare burst',
+  chooseHint: 'Choose two to four of {count} frames',
+  atLeastTwo: 'Comparing takes two frames. Add another first.',
+  frame: 'Frame {number}',
+  gone: 'These frames are no longer a burst',
+  goneDetail: 'A burst is two or more frames of one bird, shot in quick succession.',
+  stray: 'In mid-burst',
+  renameTo: 'Rename to {name}',
+  rename: 'Rename',
+} as const;
