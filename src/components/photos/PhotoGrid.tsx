@@ -26,7 +26,7 @@ function useNearbyFrames(ids: string[], filter: PhotoFilter) {
     ['journal.tiles', nearby, filter],
     (core) => core.journal.tiles(nearby, filter),
     ['photos', 'lifeList'],
-    { keepPrevious: true },
+    { keepPrevious: true, fleeting: true },
   );
   const frames = useMemo(() => new Map(data?.map((frame) => [frame.id, frame])), [data]);
   const showFrom = (index: number) => setPageInView(Math.floor(index / PAGE));

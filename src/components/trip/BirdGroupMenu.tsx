@@ -1,8 +1,16 @@
+import { useState } from 'react';
+
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
+import { Note } from '@/components/kit/Note';
 import { Sheet } from '@/components/kit/Sheet';
+import { Text } from '@/components/kit/Text';
+import { RenameSheet } from '@/components/naming/RenameSheet';
+import { useCoreQuery } from '@/hooks/useCoreQuery';
+import { usePickBest } from '@/hooks/usePickBest';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
+import type { SightingKey } from '@/types/firsts';
 import type { TripSpecies } from '@/types/journal';
 import type { PhotoFilter } from '@/types/photoFilter';
 
@@ -13,8 +21,30 @@ type Props = {
   onClose(): void;
 };
 
+function RenameGroup({ tripId, group: { taxon, frames }, onClose }: Omit<Props, 'onShowPhotos'>) {
+  const key: SightingKey = { tripId, taxonId: taxon.id };
+  const birds = useCoreQuery(
+    ['journal.groupBirds', key],
+    (core) => core.journal.groupBirds(key),
+    ['photos'],
+    { fleeting: true },
+  );
+  return (
+    <RenameSheet open onClose={onClose} detectionIds={[]} candidates={[]} {...birds.data}>
+      <Text variant="detail" tone="soft">
+        {t('trip.renames', { count: frames, name: taxon.commonName })}
+      </Text>
+      {birds.isError && (
+        <Note tone="error" message={t('common.loadFailed')} onRetry={birds.refetch} />
+      )}
+    </RenameSheet>
+  );
+}
+
 export function BirdGroupMenu({ tripId, group, onShowPhotos, onClose }: Props) {
   const navigation = useAppNavigation();
+  const pickBest = usePickBest();
+  const [renaming, setRenaming] = useState(false);
   const filter = { tripId, taxonId: group.taxon.id };
 
   const closeAnd = (act: () => unknown) => () => {
@@ -22,9 +52,25 @@ export function BirdGroupMenu({ tripId, group, onShowPhotos, onClose }: Props) {
     act();
   };
 
+  if (renaming) return <RenameGroup tripId={tripId} group={group} onClose={onClose} />;
   return (
     <Sheet open testID="birdMenu" title={group.taxon.commonName} onClose={onClose}>
       <RowCard>
+        {group.frames > 1 && (
+          <ListRow
+            testID="birdMenu.pickBest"
+            icon="magic"
+            label={t('bursts.pickBest')}
+            detail={t('bursts.inSpecies', { name: group.taxon.commonName })}
+            onPress={closeAnd(() => pickBest.run(filter))}
+          />
+        )}
+        <ListRow
+          testID="birdMenu.rename"
+          icon="pen"
+          label={t('naming.title')}
+          onPress={() => setRenaming(true)}
+        />
         <ListRow
           testID="birdMenu.best"
           icon="award"

@@ -79,7 +79,7 @@ export function PhotosTab({ summary: { trip, photos } }: { summary: TripSummary 
     ['journal.photoIds', filter, 'with its filter'],
     async (core) => ({ filter, ids: await core.journal.photoIds(filter) }),
     ['photos'],
-    { keepPrevious: true },
+    { keepPrevious: true, fleeting: true },
   );
 
   if (photos === 0) {

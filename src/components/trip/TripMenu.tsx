@@ -4,6 +4,7 @@ import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
 import { useDeleteTrip } from '@/hooks/useDeleteTrip';
+import { usePickBest } from '@/hooks/usePickBest';
 import { useScoreAgain } from '@/hooks/useScoreAgain';
 import { useTripControls } from '@/hooks/useTripControls';
 import { t } from '@/i18n/t';
@@ -17,6 +18,7 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
   const { trip } = summary;
   const [step, setStep] = useState<'menu' | 'rename'>('menu');
   const { end } = useTripControls();
+  const pickBest = usePickBest();
   const scoreAgain = useScoreAgain(summary);
   const remove = useDeleteTrip();
 
@@ -36,6 +38,15 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
             label={t('field.endTrip')}
             right={null}
             onPress={closeAnd(end.run)}
+          />
+        )}
+        {summary.cover?.bird && (
+          <ListRow
+            testID="tripMenu.pickBest"
+            icon="magic"
+            label={t('bursts.pickBest')}
+            detail={t('bursts.inTrip')}
+            onPress={closeAnd(() => pickBest.run({ tripId: trip.id }))}
           />
         )}
         <ListRow

@@ -13,6 +13,10 @@ export const trip = {
   progress: '{marked} of {frames} marked',
   openBest: 'Open the best frame',
   dismissed: 'Dismissed',
+  renames: {
+    one: 'For the photo now named {name}.',
+    other: 'For all {count} photos now named {name}.',
+  },
   showInPhotos: 'Show in Photos',
   retryAll: 'Retry all',
   stillDamaged: {
