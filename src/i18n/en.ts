@@ -15,3 +15,7 @@ export { journal } from './en/journal';
 export { trip } from './en/trip';
 export { naming } from './en/naming';
 export { bursts } from './en/bursts';
+export { viewer } from './en/viewer';
+export { light } from './en/light';
+export { cameraClock } from './en/cameraClock';
+export { filing } from './en/filing';

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { CheckLine } from '@/components/field/CheckLine';
 import { ConnectCamera } from '@/components/field/ConnectCamera';
 import { Feed } from '@/components/field/Feed';
@@ -6,9 +8,11 @@ import { ScreenOnNote } from '@/components/field/ScreenOnNote';
 import { StorageWarning } from '@/components/field/StorageWarning';
 import { TripButton } from '@/components/field/TripButton';
 import { TripHeading } from '@/components/field/TripHeading';
-import { EmptyState } from '@/components/kit/EmptyState';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
+import { Text } from '@/components/kit/Text';
+import { LightPanel } from '@/components/light/LightPanel';
+import { TripOffers } from '@/components/trips/TripOffers';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { t } from '@/i18n/t';
 import type { Trip } from '@/types/trip';
@@ -18,6 +22,7 @@ function OnTrip({ trip }: { trip: Trip }) {
     <>
       <StorageWarning />
       <TripHeading trip={trip} />
+      <TripOffers trip={trip} />
       <Feed tripId={trip.id} />
     </>
   );
@@ -27,15 +32,15 @@ function BetweenTrips() {
   return (
     <>
       <ScoresWaiting />
-      <EmptyState
-        compact
-        testID="field.noTrip"
-        art="bird"
-        title={t('field.noTripTitle')}
-        message={t('field.noTrip')}
-      >
-        <ConnectCamera />
-      </EmptyState>
+      <ConnectCamera />
+      <View testID="field.noTrip" className="grow justify-center gap-1 px-4">
+        <Text role="heading" variant="section" className="text-center">
+          {t('field.noTripTitle')}
+        </Text>
+        <Text tone="soft" className="text-center">
+          {t('field.noTrip')}
+        </Text>
+      </View>
     </>
   );
 }
@@ -47,6 +52,7 @@ export function FieldScreen() {
       testID="field.screen"
       footer={openTrip.data !== undefined && <TripButton tripOpen={openTrip.data !== null} />}
     >
+      {!openTrip.isPending && <LightPanel onTrip={!!openTrip.data} />}
       <CheckLine />
       <ScreenOnNote />
       <Loaded query={openTrip}>

@@ -2,3 +2,5 @@
 export { field } from './fieldSlice';
 export { camera } from './cameraSlice';
 export { journal } from './journalSlice';
+export { viewer } from './viewerSlice';
+export { offers } from './offersSlice';

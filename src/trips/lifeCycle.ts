@@ -65,7 +65,7 @@ export async function createLifeCycle(context: ServiceContext) {
   });
   onClose(events.onChanged(['trips', 'settings'], watch.wake));
   onClose(events.onChanged(['settings'], followSettings));
-  onClose(ports.phone.onWake(watch.wake));
+  onClose(ports.phone.onWake(() => events.changed('trips')));
   watch.wake();
   await watch.idle();
 

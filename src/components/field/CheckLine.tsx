@@ -9,9 +9,9 @@ import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
 import { DownloadSheet } from '@/components/onboarding/DownloadSheet';
 import { useDevice } from '@/context/DeviceContext';
+import { useAllowLocation } from '@/hooks/useAllowLocation';
 import { useFieldChecks } from '@/hooks/useFieldChecks';
 import { useModelStatus } from '@/hooks/useModelStatus';
-import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import { checksToggled } from '@/store/fieldSlice';
@@ -50,7 +50,7 @@ export function CheckLine() {
   const device = useDevice();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const { update } = useSettings();
+  const allowLocation = useAllowLocation();
   const open = useAppSelector((state) => state.field.checksOpen);
   const [downloadOpen, setDownloadOpen] = useState(false);
   const facts = useFieldChecks();
@@ -68,7 +68,8 @@ export function CheckLine() {
   const fixes = {
     systemSettings: () => device.openSystemSettings(),
     cameraSetup: () => navigation.navigate('CameraSetup'),
-    turnOnLocation: () => update({ locationOn: true }),
+    turnOnLocation: allowLocation.run,
+    allowLocation: allowLocation.run,
     getModels: () => setDownloadOpen(true),
     showDownload: () => setDownloadOpen(true),
   };

@@ -3,15 +3,18 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/kit/Text';
 import { useNow } from '@/hooks/useNow';
-import { formatDuration, joinFacts } from '@/i18n/format';
+import { useSettings } from '@/hooks/useSettings';
+import { formatDuration, formatTime, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { tripTitle } from '@/i18n/tripTitle';
+import { deadlinesOf } from '@/rules/tripState';
 import type { Trip } from '@/types/trip';
 
 import { ScoresWaiting } from './ScoresWaiting';
 
 export function TripHeading({ trip }: { trip: Trip }) {
   const now = useNow();
+  const { settings } = useSettings();
   const active = trip.state === 'active';
   return (
     <View testID="field.trip" className="pt-1">
@@ -29,7 +32,14 @@ export function TripHeading({ trip }: { trip: Trip }) {
         </Text>
         <ScoresWaiting />
       </View>
-      {trip.startedByPhoto && (
+      {!active && (
+        <Text testID="field.standbyUntil" variant="caption" tone="soft">
+          {t('field.standbyUntil', {
+            time: formatTime(deadlinesOf(trip, settings).endsAt, trip.utcOffsetMin),
+          })}
+        </Text>
+      )}
+      {active && trip.startedByPhoto && (
         <Text testID="field.startedByPhoto" variant="caption" tone="soft">
           {t('field.startedByPhoto')}
         </Text>

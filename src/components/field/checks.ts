@@ -7,7 +7,12 @@ import type { ModelStatus } from '@/models/modelStatus';
 export type Facts = Awaited<ReturnType<Core['field']['checks']>>;
 
 export type Fix =
-  'systemSettings' | 'cameraSetup' | 'turnOnLocation' | 'getModels' | 'showDownload';
+  | 'systemSettings'
+  | 'cameraSetup'
+  | 'turnOnLocation'
+  | 'allowLocation'
+  | 'getModels'
+  | 'showDownload';
 
 type Finding = {
   /** `todo` is a step still to come; `optional` never stands in the way of photos. */
@@ -61,10 +66,12 @@ function location(facts: Facts): Finding {
     case 'granted':
       return found('ok', t('checks.locationOn'), gain);
     case 'undetermined':
-      return found('optional', t('checks.locationUnasked'), gain);
+      return found('optional', t('checks.locationUnasked'), gain, 'allowLocation');
     case 'off':
       return found('optional', t('checks.locationOff'), loss, 'turnOnLocation');
-    default:
+    case 'denied':
+      return found('optional', t('checks.locationDenied'), loss, 'allowLocation');
+    case 'blocked':
       return found('optional', t('checks.locationDenied'), loss, 'systemSettings');
   }
 }

@@ -36,6 +36,8 @@ type Props = {
   icon?: IconName;
   onRetry?(): void;
   action?: ButtonProps;
+  /** Adds a way to turn the action down. */
+  onDecline?(): void;
   className?: string;
   testID?: string;
 };
@@ -47,6 +49,7 @@ export function Note({
   icon,
   onRetry,
   action,
+  onDecline,
   className,
   testID,
 }: Props) {
@@ -76,7 +79,18 @@ export function Note({
         )}
         <Text variant="detail">{message}</Text>
         {button && (
-          <Button variant="outlined" size="compact" className="mt-2 self-start" {...button} />
+          <View className="mt-2 flex-row flex-wrap gap-2">
+            <Button variant="outlined" size="compact" className="shrink" {...button} />
+            {onDecline && (
+              <Button
+                testID={testID && `${testID}.decline`}
+                variant="text"
+                size="compact"
+                label={t('common.decline')}
+                onPress={onDecline}
+              />
+            )}
+          </View>
         )}
       </View>
     </View>

@@ -41,6 +41,7 @@ export const checks = {
   'fix.systemSettings': 'Open phone settings',
   'fix.cameraSetup': 'Camera setup',
   'fix.turnOnLocation': 'Turn on location',
+  'fix.allowLocation': 'Allow location',
   'fix.getModels': 'Get the models',
   'fix.showDownload': 'Show download',
 } as const;

@@ -11,6 +11,7 @@ export const common = {
   resume: 'Resume',
   pause: 'Pause',
   undo: 'Undo',
+  decline: 'No thanks',
   loading: 'Loading',
   clearSearch: 'Clear search',
   decrease: 'Decrease: {label}',

@@ -9,6 +9,7 @@ export const field = {
   waiting: { one: '{count} score waiting', other: '{count} scores waiting' },
   active: 'Active',
   standby: 'Standing by',
+  standbyUntil: 'A photo before {time} resumes this trip.',
   startedByPhoto: 'This trip started itself when a photo arrived.',
   lowStorage: 'Only {free} is left. New photos still arrive, but free up space soon.',
   fullStorage: 'Only {free} is left, so new photos stay on the camera. Free up space to get them.',

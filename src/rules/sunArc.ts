@@ -1,0 +1,33 @@
+import type { Box } from '@/types/geometry';
+import type { Light } from '@/types/light';
+
+import { GOLDEN_ALTITUDE } from './light';
+
+export type SunCourse = Pick<Light, 'path' | 'progress' | 'altitude' | 'phase'>;
+
+export type SunArc = ReturnType<typeof fitSunArc>;
+
+/** The sine makes a smooth wave even in the tropics, where the altitude has a point at noon. */
+const heightOf = (altitude: number) => Math.sin((altitude * Math.PI) / 180);
+
+/** Lays a day's course of the sun, and the horizon, into a box. */
+export function fitSunArc({ path, progress, altitude, phase }: SunCourse, box: Box) {
+  const top = heightOf(Math.max(...path, GOLDEN_ALTITUDE));
+  const bottom = heightOf(Math.min(...path, 0));
+  const yOf = (degrees: number) => box.y + (box.h * (top - heightOf(degrees))) / (top - bottom);
+  const pointAt = (share: number, degrees: number) => ({
+    x: box.x + box.w * share,
+    y: yOf(degrees),
+  });
+
+  const points = path.map((degrees, step) => pointAt(step / (path.length - 1), degrees));
+  const sun = pointAt(progress, altitude);
+  return {
+    points,
+    travelled: [...points.filter((point) => point.x < sun.x), sun],
+    sun,
+    risen: phase === 'golden' || phase === 'day',
+    horizonY: yOf(0),
+    goldenY: yOf(GOLDEN_ALTITUDE),
+  };
+}
