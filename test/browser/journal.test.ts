@@ -2,7 +2,8 @@ import type { Locator } from 'playwright-core';
 
 import { shootMorning } from '../journal/morning';
 import { seedLibrary } from '../support/seedLibrary';
-import { KINGFISHER } from '../support/species';
+import { HERON, KINGFISHER } from '../support/species';
+import { MORNING } from '../support/testCore';
 import { until } from '../support/until';
 import { openApp } from './support/app';
 import { see, seeNo, shown, tap } from './support/screen';
@@ -60,6 +61,14 @@ it('groups, filters and coaches a trip', async () => {
   await core.marks.set(all.slice(0, 1).map(({ id }) => ({ photoId: id, mark: 'pick' })));
   await see(kingfisher, 'birds.progress', '1 of 3 marked');
 
+  async function visitViewer(name: string, place: string) {
+    await see(page, 'viewer.name', name);
+    await see(page, 'viewer.place', place);
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+  }
+  await tap(page, 'birds.cull');
+  await visitViewer('Common Kingfisher', '2 of 3');
+
   standIns.analyzer.script(`${all.at(-1)?.name}`, []);
   await tap(page, 'birds.retryAll');
   await see(page, 'birds.noBird', '2 photos');
@@ -78,11 +87,45 @@ it('groups, filters and coaches a trip', async () => {
   await tap(page, 'filter.species');
   await tap(page, 'filter.species.one', 'Purple Heron');
   await seeScores('49 20');
+  await tap(page, 'grid.tile', '20');
+  await visitViewer('Purple Heron', '2 of 2');
 
   await tap(page, 'trip.tab.coach');
   await see(page, 'coach.cause', /Shutter too slow\s*1 of 1/);
   await see(page, 'coach.tip', /Purple Heron in flight at around 1\/250 s.*1\/1600 s/);
   await see(shown(page, 'coach.species', 'Kingfisher'), 'coach.perched', 'sharp all the same');
+  await tap(page, 'coach.cause');
+  await visitViewer('Purple Heron', '1 of 1');
+  await tap(shown(page, 'coach.species', 'Purple Heron'), 'coach.slowBar');
+  await visitViewer('Purple Heron', '1 of 1');
+});
+
+it('culls and renames a whole group', async () => {
+  const { page, photos } = await openApp({
+    async before({ shoot }) {
+      for (const [index, sharpness] of [0.6, 0.9, 0.7].entries()) {
+        await shoot({ takenAt: MORNING + 100 * index, birds: [{ taxonId: HERON, sharpness }] });
+      }
+    },
+  });
+  await tap(page, 'tab.Journal');
+  await tap(page, 'journal.open');
+  await tap(page, 'birds.menu');
+  await tap(page, 'birdMenu.pickBest');
+  await tap(page, 'dialog.confirm');
+  await see(page, 'birds.progress', '3 of 3 marked');
+  await seeNo(page, 'birds.cull');
+
+  await tap(page, 'birds.menu');
+  await tap(page, 'birdMenu.rename');
+  await shown(page, 'rename.search').fill('Alcedo atthis');
+  await tap(page, 'rename.name', 'Common Kingfisher');
+  await see(page, 'birds.name', 'Common Kingfisher');
+  expect((await photos()).map(({ mark, detections }) => [mark, detections[0]?.taxonId])).toEqual([
+    ['reject', KINGFISHER],
+    ['pick', KINGFISHER],
+    ['reject', KINGFISHER],
+  ]);
 });
 
 it('pages through many trips, and keeps its place behind one that is opened', async () => {
