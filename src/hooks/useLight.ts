@@ -11,6 +11,6 @@ export function useLight() {
     ['light.at', minute],
     (core) => core.light.at(minute),
     ['location', 'places', 'settings'],
-    { enabled: now !== undefined, keepPrevious: true },
+    { enabled: now !== undefined, keepPrevious: true, fleeting: true },
   );
 }

@@ -1,4 +1,4 @@
-import type { Box } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
 import type { Light } from '@/types/light';
 
 import { GOLDEN_ALTITUDE } from './light';
@@ -9,6 +9,21 @@ export type SunArc = ReturnType<typeof fitSunArc>;
 
 /** The sine makes a smooth wave even in the tropics, where the altitude has a point at noon. */
 const heightOf = (altitude: number) => Math.sin((altitude * Math.PI) / 180);
+
+/** The pieces of a line that lie between two heights. */
+function piecesBetween(points: Point[], top: number, bottom: number): Point[][] {
+  return points.flatMap((to, index) => {
+    const from = points[index - 1];
+    if (!from || Math.max(from.y, to.y) < top || Math.min(from.y, to.y) > bottom) return [];
+    const cut = (end: Point) => {
+      const y = Math.min(bottom, Math.max(top, end.y));
+      return y === end.y
+        ? end
+        : { x: from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y), y };
+    };
+    return [[cut(from), cut(to)]];
+  });
+}
 
 /** Lays a day's course of the sun, and the horizon, into a box. */
 export function fitSunArc({ path, progress, altitude, phase }: SunCourse, box: Box) {
@@ -28,6 +43,6 @@ export function fitSunArc({ path, progress, altitude, phase }: SunCourse, box: B
     sun,
     risen: phase === 'golden' || phase === 'day',
     horizonY: yOf(0),
-    goldenY: yOf(GOLDEN_ALTITUDE),
+    golden: piecesBetween(points, yOf(GOLDEN_ALTITUDE), yOf(0)),
   };
 }

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { CheckLine } from '@/components/field/CheckLine';
 import { ConnectCamera } from '@/components/field/ConnectCamera';
 import { Feed } from '@/components/field/Feed';
@@ -8,9 +6,9 @@ import { ScreenOnNote } from '@/components/field/ScreenOnNote';
 import { StorageWarning } from '@/components/field/StorageWarning';
 import { TripButton } from '@/components/field/TripButton';
 import { TripHeading } from '@/components/field/TripHeading';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
-import { Text } from '@/components/kit/Text';
 import { LightPanel } from '@/components/light/LightPanel';
 import { TripOffers } from '@/components/trips/TripOffers';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
@@ -33,14 +31,13 @@ function BetweenTrips() {
     <>
       <ScoresWaiting />
       <ConnectCamera />
-      <View testID="field.noTrip" className="grow justify-center gap-1 px-4">
-        <Text role="heading" variant="section" className="text-center">
-          {t('field.noTripTitle')}
-        </Text>
-        <Text tone="soft" className="text-center">
-          {t('field.noTrip')}
-        </Text>
-      </View>
+      <EmptyState
+        compact
+        testID="field.noTrip"
+        art="bird"
+        title={t('field.noTripTitle')}
+        message={t('field.noTrip')}
+      />
     </>
   );
 }

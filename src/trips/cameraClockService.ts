@@ -33,10 +33,11 @@ export function createCameraClockService({ ports, db, transact, events }: Servic
 
     const { shiftMs } = error;
     const { cameraModel, cameraSerial, cameraTime, takenAt } = photo;
-    const cameraAt = (at: number) =>
-      toWallClock(fromWallClock(cameraTime, 0) + at - (takenAt + shiftMs), 0);
-    const until = trip.endedAt ?? ports.clock.now() + REST_OF_TRIP_MS;
-    const days = wholeDays(cameraAt(trip.startedAt), cameraAt(until));
+    const trueAt = takenAt + shiftMs;
+    const cameraAt = (at: number) => toWallClock(fromWallClock(cameraTime, 0) + at - trueAt, 0);
+    const from = Math.min(trueAt, trip.startedAt);
+    const to = Math.max(trueAt, trip.endedAt ?? ports.clock.now() + REST_OF_TRIP_MS);
+    const days = wholeDays(cameraAt(from), cameraAt(to));
     return { cameraModel, cameraSerial, ...days, shiftMs, utcOffsetMin: trip.utcOffsetMin };
   }
 

@@ -55,6 +55,12 @@ function runsOf(entries: Entry[]) {
   return [...zones.values()].flatMap((own) => splitAtGaps(own, takenAtOf, SAME_OUTING_MS));
 }
 
+/** A live photo that joined an ended trip did so by its date alone, so it moves as imports do. */
+function importOf({ importId, arrivedAt }: FiledPhoto, trip: Trip): string | null {
+  const byDate = trip.endedBy === 'import' || arrivedAt > (trip.endedAt ?? Infinity);
+  return importId ?? (byDate ? 'camera' : null);
+}
+
 async function loadEntries({ tx, ports }: Round, ids: string[]): Promise<Entry[]> {
   const trips = new Map<string, Trip | null>();
   const entries: Entry[] = [];
@@ -62,7 +68,7 @@ async function loadEntries({ tx, ports }: Round, ids: string[]): Promise<Entry[]
     const trip = trips.get(photo.tripId) ?? (await findTrip(tx, photo.tripId));
     trips.set(photo.tripId, trip);
     const moment = momentOf(corrected(photo, photo.corrections), ports.clock.utcOffsetMin);
-    if (trip) entries.push({ ...photo, moment, trip });
+    if (trip) entries.push({ ...photo, moment, trip, importId: importOf(photo, trip) });
   }
   return entries;
 }
@@ -97,7 +103,7 @@ async function refileImport(round: Round, importId: string, entries: [Entry, ...
 
 /**
  * Dates photos anew under the clock shifts that now hold, and files the imported ones again, import
- * by import. Live photos stay in their trips. Positions, bursts and firsts follow.
+ * by import. Live photos stay in the trip that was open. Positions, bursts and firsts follow.
  */
 export async function refile(
   tx: Db,

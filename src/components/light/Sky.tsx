@@ -10,7 +10,7 @@ import { SunPath } from './SunPath';
 const [WIDTH, HEIGHT] = [320, 84];
 const GLOW_RADII = [150, 104, 66, 36];
 const GLOW = { day: 0.13, golden: 0.2, twilight: 0.12, night: 0 };
-const STARS = 'M24 4h0M70 -2h0M118 8h0M176 -44h0M204 2h0M226 -66h0M252 9h0M270 -84h0M298 3h0';
+const STARS = 'M44 11h0M74 7h0M108 13h0M150 -40h0M186 -60h0M214 -38h0M216 8h0M250 13h0M282 8h0';
 const REEDS = [
   { x: 12, height: 20, lean: -5 },
   { x: 20, height: 27, lean: 1 },
@@ -43,7 +43,7 @@ export function Sky({ course, children }: { course: SunCourse; children: ReactNo
             opacity={GLOW[course.phase]}
           />
         ))}
-        {!arc.risen && (
+        {course.phase === 'night' && (
           <Path d={STARS} stroke={ochre[300]} strokeWidth={1.8} strokeLinecap="round" />
         )}
         <Rect x={0} y={horizonY} width={WIDTH} height={HEIGHT} fill={ochre[900]} />

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
+import { CameraClockSheet } from '@/components/trips/CameraClockSheet';
+import { MergeTripsSheet } from '@/components/trips/MergeTripsSheet';
 import { useDeleteTrip } from '@/hooks/useDeleteTrip';
 import { usePickBest } from '@/hooks/usePickBest';
 import { useScoreAgain } from '@/hooks/useScoreAgain';
@@ -16,7 +18,7 @@ import { RenameTripDialog } from './RenameTripDialog';
 /** Mounted from the tap that opens it until whatever was chosen in it is over. */
 export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose(): void }) {
   const { trip } = summary;
-  const [step, setStep] = useState<'menu' | 'rename'>('menu');
+  const [step, setStep] = useState<'menu' | 'rename' | 'merge' | 'clock'>('menu');
   const { end } = useTripControls();
   const pickBest = usePickBest();
   const scoreAgain = useScoreAgain(summary);
@@ -28,6 +30,8 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
   };
 
   if (step === 'rename') return <RenameTripDialog trip={trip} onClose={onClose} />;
+  if (step === 'merge') return <MergeTripsSheet trip={trip} onClose={onClose} />;
+  if (step === 'clock') return <CameraClockSheet tripId={trip.id} onClose={onClose} />;
   return (
     <Sheet open testID="tripMenu" title={tripTitle(trip)} onClose={onClose}>
       <RowCard>
@@ -55,6 +59,23 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
           label={t('journal.rename')}
           onPress={() => setStep('rename')}
         />
+        {!trip.isDemo && (
+          <ListRow
+            testID="tripMenu.merge"
+            icon="link"
+            label={t('filing.merge')}
+            onPress={() => setStep('merge')}
+          />
+        )}
+        {!trip.isDemo && summary.photos > 0 && (
+          <ListRow
+            testID="tripMenu.clock"
+            icon="clock"
+            label={t('cameraClock.title')}
+            detail={t('cameraClock.menuDetail')}
+            onPress={() => setStep('clock')}
+          />
+        )}
         {scoreAgain.offered && (
           <ListRow
             testID="tripMenu.scoreAgain"

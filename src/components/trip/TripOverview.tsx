@@ -5,6 +5,7 @@ import { tripWhen } from '@/components/journal/tripWords';
 import { Button } from '@/components/kit/Button';
 import { CountTile } from '@/components/kit/CountTile';
 import { Text } from '@/components/kit/Text';
+import { TripOffers } from '@/components/trips/TripOffers';
 import { useTripControls } from '@/hooks/useTripControls';
 import { t } from '@/i18n/t';
 import type { TripSummary } from '@/types/journal';
@@ -51,6 +52,7 @@ export function TripOverview({ summary, onShowPhotos }: Props) {
           onPress={end.run}
         />
       )}
+      <TripOffers trip={trip} />
     </View>
   );
 }

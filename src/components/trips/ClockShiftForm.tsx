@@ -26,7 +26,7 @@ export function ClockShiftForm({ body, onDone }: { body: TripBody; onDone(): voi
     ['cameraClock.count', range],
     async (core) => range && core.cameraClock.count(range),
     ['trips'],
-    { keepPrevious: true },
+    { keepPrevious: true, fleeting: true },
   );
 
   function errorOf(name: keyof ShiftForm): string | null {

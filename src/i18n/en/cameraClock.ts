@@ -1,6 +1,6 @@
 export const cameraClock = {
   title: 'Camera clock',
-  menuDetail: 'Shift times that the camera got wrong',
+  menuDetail: 'Shift times that are wrong',
   camera: 'camera',
   ahead: 'Your {camera} is {amount} ahead',
   behind: 'Your {camera} is {amount} behind',

@@ -9,7 +9,6 @@ export const filing = {
     other: '{count} photos are now in the trips of their dates.',
   },
   merge: 'Merge trips',
-  mergeDetail: 'For a day that split in two',
   mergeOfferTitle: 'One outing?',
   'mergeOffer.before': 'The trip before, “{name}”, has photos within an hour of these.',
   'mergeOffer.after': 'The next trip, “{name}”, has photos within an hour of these.',
