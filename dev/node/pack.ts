@@ -1,9 +1,17 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
-import { type InstalledPack, MANIFEST_NAME, manifestSchema } from '@/models/manifest';
+import {
+  type InstalledPack,
+  MANIFEST_NAME,
+  manifestSchema,
+  type PackBlob,
+} from '@/models/manifest';
+
+import { joinPack } from './joinPack';
 
 export const STARTER_PACK_DIR = resolve(__dirname, '../starter-pack');
+const JOINED_PACKS_DIR = resolve(__dirname, '../../node_modules/.cache/pinfeather-packs');
 
 export function readManifest(folder: string) {
   try {
@@ -13,10 +21,15 @@ export function readManifest(folder: string) {
   }
 }
 
-export function readPack(packDir: string): InstalledPack {
+/** A pack made for a file host holds its large files only as parts, so it runs from a joined copy. */
+export function readPack(packDir: string, joinedPacksDir = JOINED_PACKS_DIR): InstalledPack {
   const folder = resolve(packDir);
   const manifest = readManifest(folder);
-  const missing = manifest.files.find(({ name }) => !existsSync(join(folder, name)));
+  const isThere = ({ name }: PackBlob) => existsSync(join(folder, name));
+  if (manifest.files.every(isThere)) return { folder, manifest };
+
+  const hosted = manifest.files.flatMap((file) => file.parts ?? file);
+  const missing = hosted.find((blob) => !isThere(blob));
   if (missing) throw new Error(`The model pack in ${folder} lacks ${missing.name}.`);
-  return { folder, manifest };
+  return joinPack({ folder, manifest }, joinedPacksDir);
 }

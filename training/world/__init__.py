@@ -1,0 +1,1 @@
+"""Builds the world pack, which phones download. See docs/world-pack.md."""
