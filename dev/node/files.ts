@@ -1,7 +1,17 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream, mkdirSync } from 'node:fs';
+import {
+  closeSync,
+  constants,
+  createReadStream,
+  fsync,
+  mkdirSync,
+  openSync,
+  renameSync,
+  statfsSync,
+} from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { basename, dirname, isAbsolute, join, posix, resolve } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { FileInfo, FilesPort } from '@/ports/files';
 
@@ -25,7 +35,14 @@ async function withFile<Result>(
   }
 }
 
-const flush = (path: string) => withFile(path, onWindows ? 'r+' : 'r', (file) => file.sync());
+/**
+ * On an upload's way, only the wait for the disk goes to the thread pool: while analysis keeps the
+ * cores busy, each trip there takes far longer than the call itself.
+ */
+async function flush(path: string): Promise<void> {
+  const file = openSync(path, onWindows ? 'r+' : 'r');
+  await promisify(fsync)(file).finally(() => closeSync(file));
+}
 
 /** App storage is the folder `root`. */
 export function createNodeFiles(root: string): FilesPort {
@@ -48,6 +65,7 @@ export function createNodeFiles(root: string): FilesPort {
         isFolder,
         size: isFolder ? 0 : found.size,
         modifiedAt: Math.round(found.mtimeMs),
+        ...(isFolder && { realPath: await fs.realpath(nativePath(path)) }),
       };
     } catch (error) {
       if (NOTHING_THERE.includes((error as NodeJS.ErrnoException).code ?? '')) return null;
@@ -82,14 +100,16 @@ export function createNodeFiles(root: string): FilesPort {
     async move(from, to) {
       const target = nativePath(to);
       await flush(nativePath(from));
-      const firstNewFolder = await fs.mkdir(dirname(target), { recursive: true });
-      await fs.rename(nativePath(from), target);
+      const firstNewFolder = mkdirSync(dirname(target), { recursive: true });
+      renameSync(nativePath(from), target);
       // Windows cannot flush a folder. Elsewhere each new name lives in the folder above it.
       if (onWindows) return;
       const top = firstNewFolder ?? target;
+      const folders: string[] = [];
       for (let entry = target; entry.length >= top.length; entry = dirname(entry)) {
-        await flush(dirname(entry));
+        folders.push(dirname(entry));
       }
+      await Promise.all(folders.map(flush));
     },
     remove: (path) => fs.rm(nativePath(path), { recursive: true, force: true }),
     async md5(path) {
@@ -99,7 +119,7 @@ export function createNodeFiles(root: string): FilesPort {
       return hash.digest('hex');
     },
     async freeBytes() {
-      const { bavail, bsize } = await fs.statfs(storage);
+      const { bavail, bsize } = statfsSync(storage);
       return bavail * bsize;
     },
     download: async (url, to, options) => download(url, await writable(to), options),
