@@ -7,6 +7,7 @@ import { createLockedReceiving } from '@/camera/lockedReceiving';
 import { createBurstService } from '@/culling/burstService';
 import { createMarkService } from '@/culling/markService';
 import { createNameService } from '@/culling/nameService';
+import { createViewerService } from '@/culling/viewerService';
 import { createFieldService } from '@/field/fieldService';
 import { createFirstsService } from '@/firsts/firstsService';
 import { createNewsDesk } from '@/firsts/news';
@@ -63,8 +64,8 @@ export async function createCore(ports: CorePorts) {
     saveFindings: createSaveFindings(context, { sweeper, report }),
   });
 
-  const intake = await createIntake(context, filing);
-  const imports = createImportService(context, intake);
+  const intake = await createIntake(context, filing, sweeper);
+  const imports = createImportService(context, { intake, filing, sweeper, announcer });
   const camera = await createCameraService(context, intake);
   const field = createFieldService(context, {
     cameraStatus: camera.status,
@@ -80,6 +81,7 @@ export async function createCore(ports: CorePorts) {
   context.onClose(ports.phone.onWake(() => events.changed('storage', 'network')));
   await queue.start();
   intake.start();
+  await imports.start();
 
   const core = {
     subscribe: events.subscribe,
@@ -106,6 +108,7 @@ export async function createCore(ports: CorePorts) {
     journal: createJournalService(context).api,
     analysis: createReanalysis(context).api,
     firsts: createFirstsService(context).api,
+    viewer: createViewerService(context).api,
     bursts: createBurstService(context).api,
     marks: createMarkService(context).api,
     names: createNameService(context).api,
@@ -114,10 +117,12 @@ export async function createCore(ports: CorePorts) {
 
   /** Resolves when every photo that has come in is filed and, where it can be, analysed. */
   async function idle(): Promise<void> {
+    await imports.idle();
     await intake.idle();
     await lifeCycle.idle();
     await tracker.idle();
     await queue.idle();
+    await imports.summarized();
     await Promise.all([sweeper.idle(), announcer.idle(), lockCard.idle()]);
   }
 

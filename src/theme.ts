@@ -94,6 +94,15 @@ const viewer: Palette = {
   onAction: '#111111',
 };
 
+/** X-Ray's bands. They differ in lightness too, and none is a colour of leaves or bark. */
+export const focusColors = { sharp: '#22e5ff', fair: '#ffe14d', soft: '#ff3d8b' } as const;
+
+/** The base map's ground. Its lines and names take the roles above. */
+export const mapColors = {
+  day: { land: '#f1e6cf', water: '#bcd3d0', shallows: '#cfe0da', shore: '#7fa3a1' },
+  dawn: { land: '#2a1d09', water: '#0f1f22', shallows: '#172d30', shore: '#41666a' },
+} as const;
+
 export const palettes = { day, dawn, lead, viewer } satisfies Record<string, Palette>;
 export type PaletteName = keyof typeof palettes;
 

@@ -5,11 +5,13 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import type { Core } from '@/core';
 import type { Device } from '@/ports/device';
+import { createMarkDesk } from '@/store/markDesk';
 import { createQueryClient, refreshOnChanges } from '@/store/queryClient';
 import { createStore } from '@/store/store';
 
 import { CoreContext } from './CoreContext';
 import { DeviceContext } from './DeviceContext';
+import { MarkDeskContext } from './MarkDeskContext';
 
 type Props = { core: Core; device: Device; children: ReactNode };
 
@@ -17,6 +19,7 @@ type Props = { core: Core; device: Device; children: ReactNode };
 export function DataProvider({ core, device, children }: Props) {
   const [client] = useState(createQueryClient);
   const [{ store, persistor }] = useState(() => createStore(device.viewStorage));
+  const [markDesk] = useState(() => createMarkDesk((changes) => core.marks.set(changes)));
 
   useEffect(() => refreshOnChanges(client, core), [client, core]);
 
@@ -25,7 +28,9 @@ export function DataProvider({ core, device, children }: Props) {
       <DeviceContext value={device}>
         <QueryClientProvider client={client}>
           <Provider store={store}>
-            <PersistGate persistor={persistor}>{children}</PersistGate>
+            <PersistGate persistor={persistor}>
+              <MarkDeskContext value={markDesk}>{children}</MarkDeskContext>
+            </PersistGate>
           </Provider>
         </QueryClientProvider>
       </DeviceContext>

@@ -19,3 +19,4 @@ export { viewer } from './en/viewer';
 export { light } from './en/light';
 export { cameraClock } from './en/cameraClock';
 export { filing } from './en/filing';
+export { imports } from './en/imports';

@@ -5,8 +5,10 @@ import {
 
 import { t } from '@/i18n/t';
 import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { TripScreen } from '@/screens/TripScreen';
+import { ViewerScreen } from '@/screens/ViewerScreen';
 import { useAppSelector } from '@/store/store';
 
 import { Header } from './Header';
@@ -14,6 +16,9 @@ import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** A sideways drag belongs to the photo here, so it never goes back. */
+const DARKROOM = { headerShown: false, gestureEnabled: false, animation: 'fade' } as const;
 
 function header({ options, back, navigation }: NativeStackHeaderProps) {
   return (
@@ -44,6 +49,8 @@ export function AppNavigator() {
         options={{ title: t('camera.title') }}
       />
       <Stack.Screen name="Trip" component={TripScreen} options={{ headerRight: () => null }} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} options={DARKROOM} />
+      <Stack.Screen name="Compare" component={CompareScreen} options={DARKROOM} />
     </Stack.Navigator>
   );
 }

@@ -13,7 +13,8 @@ const adapters = {
 
 const WRITTEN_IN_FLOW = '/node_modules/@?react-native/';
 const UNCOMPILED =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@reduxjs|immer|react-redux';
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@reduxjs|immer|react-redux|' +
+  'd3-|internmap';
 
 const swc = (parser) => [
   '@swc/jest',

@@ -21,8 +21,8 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
             value={value}
             trackColor={{ false: colors.line, true: colors.action }}
             ios_backgroundColor={colors.line}
-            thumbColor="white"
-            activeThumbColor="white"
+            thumbColor={value ? colors.onAction : 'white'}
+            activeThumbColor={colors.onAction}
           />
         </View>
       }

@@ -12,12 +12,11 @@ export const bursts = {
   nothing: 'There is no burst left to mark here.',
   compare: 'Compare',
   compareBurst: 'Compare burst',
-  chooseHint: 'Choose two to four of {count} frames',
+  comparing: 'Comparing {shown} of {count} frames',
   atLeastTwo: 'Comparing takes two frames. Add another first.',
   frame: 'Frame {number}',
   gone: 'These frames are no longer a burst',
   goneDetail: 'A burst is two or more frames of one bird, shot in quick succession.',
   stray: 'In mid-burst',
-  renameTo: 'Rename to {name}',
   rename: 'Rename',
 } as const;

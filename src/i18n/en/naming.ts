@@ -14,9 +14,6 @@ export const naming = {
   loseLiferConfirm: 'Change the name',
   scope: 'What to rename',
   'scope.photo': 'This photo',
-  'scope.burst': 'Burst',
-  'scope.group': 'Whole trip',
-  'renames.photo': 'Renames this {name} only.',
-  'renames.burst': 'Renames every {name} in this burst.',
-  'renames.group': 'Renames every {name} of this trip.',
+  'scope.burst': 'Burst ({count})',
+  'scope.group': 'Trip ({count})',
 } as const;
