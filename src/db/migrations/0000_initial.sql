@@ -125,6 +125,25 @@ CREATE TABLE `tripFirsts` (
 --> statement-breakpoint
 CREATE INDEX `firstsByTaxon` ON `tripFirsts` (`taxonId`,`kind`);--> statement-breakpoint
 CREATE INDEX `firstsByPhoto` ON `tripFirsts` (`photoId`);--> statement-breakpoint
+CREATE TABLE `importFiles` (
+	`jobId` text NOT NULL,
+	`position` integer NOT NULL,
+	`fileId` text NOT NULL,
+	`name` text NOT NULL,
+	`relativePath` text NOT NULL,
+	`path` text,
+	`size` integer NOT NULL,
+	`temporary` integer DEFAULT false NOT NULL,
+	`spare` integer DEFAULT false NOT NULL,
+	`interruptions` integer DEFAULT 0 NOT NULL,
+	`outcome` text,
+	`error` text,
+	`photoId` text,
+	PRIMARY KEY(`jobId`, `position`),
+	FOREIGN KEY (`jobId`) REFERENCES `importJobs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `importFilesWaiting` ON `importFiles` (`jobId`,`outcome`,`position`) WHERE outcome is null;--> statement-breakpoint
 CREATE TABLE `importJobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`tripId` text,
@@ -133,7 +152,16 @@ CREATE TABLE `importJobs` (
 	`done` integer DEFAULT 0 NOT NULL,
 	`state` text NOT NULL,
 	`cursor` text DEFAULT '' NOT NULL,
+	`obstacle` text,
+	`previewsOnly` integer DEFAULT false NOT NULL,
+	`skipped` integer DEFAULT 0 NOT NULL,
+	`seen` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`tripId`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `pickedCopies` (
+	`importId` text NOT NULL,
+	`path` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `photoFiles` (
