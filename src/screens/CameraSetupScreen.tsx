@@ -8,7 +8,6 @@ import { Loaded } from '@/components/kit/LoadState';
 import { Note } from '@/components/kit/Note';
 import { Screen } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
-import { Text } from '@/components/kit/Text';
 import { useCameraSetup } from '@/hooks/useCameraSetup';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/navigation/routes';
@@ -39,9 +38,15 @@ export function CameraSetupScreen({ navigation }: ScreenProps<'CameraSetup'>) {
             <SetupSteps maker={maker} port={setup.login.port} />
             <SectionHeading title={t('camera.test')} />
             <TestCard setup={setup} />
-            <Text variant="detail" tone="soft" className="px-1">
-              {t('cameraGuide.noFtp')}
-            </Text>
+            <Note
+              icon="sd-card"
+              message={t('cameraGuide.noFtp')}
+              action={{
+                label: t('cameraGuide.import'),
+                onPress: () => navigation.navigate('Import'),
+                testID: 'camera.import',
+              }}
+            />
           </>
         )}
       </Loaded>
