@@ -39,13 +39,6 @@ function startRange(length: number, room: number): [number, number] {
   return spare >= 0 ? [spare / 2, spare / 2] : [spare, 0];
 }
 
-/** Boxes tremble from frame to frame. The burst's usual size keeps the magnification still. */
-function steady(own: Extent, usual: Extent | null | undefined, slack: number): Extent {
-  if (!usual) return own;
-  const ratio = Math.max(own.w, own.h) / Math.max(usual.w, usual.h);
-  return ratio > 0.5 && ratio < slack ? usual : own;
-}
-
 /** Head always puts the head in the very middle, even at the picture's edge, so that it stays put. */
 export function place(mode: ZoomMode, picture: Size, bird: Subject | null, stage: Size): Placement {
   const filling = ({ w, h }: Extent) =>
@@ -53,9 +46,14 @@ export function place(mode: ZoomMode, picture: Size, bird: Subject | null, stage
   const fit = filling({ w: 1, h: 1 });
   const subject = mode === 'full' ? null : bird;
   const head = mode === 'head' ? subject?.headBox : null;
+  // Boxes tremble from frame to frame. The burst's usual size keeps the magnification still.
+  const steady = (own: Extent, usual: Extent | null | undefined, slack: number) => {
+    const growth = filling(usual ?? own) / filling(own);
+    return SHARE * filling(usual && growth > 0.5 && growth < slack ? usual : own);
+  };
   const wanted = Math.max(
-    subject ? SHARE * filling(steady(subject.bbox, subject.usual?.bird, SLACK.bird)) : 0,
-    head ? SHARE * filling(steady(head, subject?.usual?.head, SLACK.head)) : 0,
+    subject ? steady(subject.bbox, subject.usual?.bird, SLACK.bird) : 0,
+    head ? steady(head, subject?.usual?.head, SLACK.head) : 0,
   );
   const scale = Math.max(fit, Math.min(wanted, CLOSEST_MODE));
 

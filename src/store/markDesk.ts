@@ -3,7 +3,7 @@ import mitt from 'mitt';
 import type { Mark, MarkChange, Photo } from '@/types/photo';
 import { createSerial } from '@/utils/serial';
 
-type Step = { photoId: string; undo: MarkChange[] };
+type Step = { number: number; photoId: string; undo: MarkChange[] };
 
 export type MarkDesk = ReturnType<typeof createMarkDesk>;
 
@@ -18,6 +18,7 @@ export function createMarkDesk(save: (changes: MarkChange[]) => Promise<MarkChan
   /** Kept because a query that was under way during a save still gives the old mark. */
   const saved = new Map<string, Mark>();
   let steps: Step[] = [];
+  let stepsTaken = 0;
 
   const markOf = ({ id, mark }: Pick<Photo, 'id' | 'mark'>): Mark =>
     [...unsaved].findLast((change) => change.photoId === id)?.mark ?? saved.get(id) ?? mark;
@@ -38,7 +39,7 @@ export function createMarkDesk(save: (changes: MarkChange[]) => Promise<MarkChan
 
   /** One undo step, taken at `photoId`. `plan` runs once every earlier mark is saved. */
   function apply(photoId: string, plan: () => Promise<MarkChange[]>, shown?: MarkChange) {
-    const step: Step = { photoId, undo: [] };
+    const step: Step = { number: (stepsTaken += 1), photoId, undo: [] };
     steps.push(step);
     if (shown) unsaved.add(shown);
     publish();
@@ -71,7 +72,7 @@ export function createMarkDesk(save: (changes: MarkChange[]) => Promise<MarkChan
       const step = steps.pop();
       if (!step) return null;
       const done = inTurn(() => write(step.undo)).catch((error: unknown) => {
-        steps.push(step);
+        steps = [...steps, step].sort((a, b) => a.number - b.number);
         throw error;
       });
       return { photoId: step.photoId, done: done.finally(publish) };
