@@ -1,8 +1,9 @@
-import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import { stemOf } from '@/rules/fileNames';
 
 import type { Db } from './database';
+import { readJson } from './jsonRows';
 import { among, built } from './queryTools';
 import { photoFiles, photos } from './schema/photos';
 
@@ -10,7 +11,8 @@ export type FileRow = typeof photoFiles.$inferSelect;
 
 export type ExposureKey = {
   stem: string;
-  cameraTime: string;
+  size: number;
+  cameraTime: string | null;
   cameraModel: string | null;
   cameraSerial: string | null;
 };
@@ -19,13 +21,16 @@ export type ExposureKey = {
 const MOST_LOOKALIKES = 64;
 
 const sameTime = sql`${photoFiles.cameraTime} is ${sql.placeholder('cameraTime')}`;
+/** The demo can be removed, so its files never stand for the user's own. */
+const notDemo = sql`(select source from photos where photos.id = photoFiles.photoId) <> 'demo'`;
+const comparable = or(isNotNull(photoFiles.md5), isNotNull(photoFiles.path));
 const newestFirst = desc(sql`${photoFiles}.rowid`);
 
 const sameSizeQuery = built((db) =>
   db
     .select()
     .from(photoFiles)
-    .where(and(sameTime, eq(photoFiles.size, sql.placeholder('size'))))
+    .where(and(sameTime, eq(photoFiles.size, sql.placeholder('size')), comparable, notDemo))
     .orderBy(photoFiles.md5)
     .limit(1)
     .prepare(),
@@ -46,7 +51,7 @@ export async function findSameContent(
   const file = await db
     .select()
     .from(photoFiles)
-    .where(and(sameTime, eq(photoFiles.size, size), eq(photoFiles.md5, md5)))
+    .where(and(sameTime, eq(photoFiles.size, size), eq(photoFiles.md5, md5), notDemo))
     .get({ cameraTime });
   return file ?? null;
 }
@@ -75,7 +80,7 @@ export async function listLookalikes(
     .select({ file: photoFiles })
     .from(photoFiles)
     .innerJoin(photos, eq(photos.id, photoFiles.photoId))
-    .where(cameraTime ? eq(photoFiles.cameraTime, cameraTime) : eq(photos.stem, stem))
+    .where(and(cameraTime ? eq(photoFiles.cameraTime, cameraTime) : eq(photos.stem, stem), notDemo))
     .orderBy(newestFirst)
     .limit(MOST_LOOKALIKES);
   return rows.map((row) => row.file);
@@ -83,23 +88,38 @@ export async function listLookalikes(
 
 const exposureQuery = built((db) =>
   db
-    .select({ id: photos.id })
+    .select(getTableColumns(photoFiles))
     .from(photos)
+    .crossJoin(photoFiles)
     .where(
       and(
+        eq(photoFiles.photoId, photos.id),
         eq(photos.stem, sql.placeholder('stem')),
-        eq(photos.cameraTime, sql.placeholder('cameraTime')),
+        sql`${photos.cameraTime} is ${sql.placeholder('cameraTime')}`,
+        or(isNotNull(photos.cameraTime), eq(photoFiles.size, sql.placeholder('size'))),
         sql`${photos.cameraModel} is ${sql.placeholder('cameraModel')}`,
         // Not every format carries the serial number; it parts two bodies only when both give one.
         sql`coalesce(${photos.cameraSerial} = ${sql.placeholder('cameraSerial')}, 1)`,
         sql`${photos.source} <> 'demo'`,
       ),
     )
+    .limit(MOST_LOOKALIKES)
     .prepare(),
 );
 
-export async function findExposure(db: Db, key: ExposureKey): Promise<string | null> {
-  return (await exposureQuery(db).get(key))?.id ?? null;
+/** The files with that body, base name and time. Without a time, only those of that size. */
+export async function listExposureFiles(db: Db, key: ExposureKey): Promise<FileRow[]> {
+  return exposureQuery(db).all(key);
+}
+
+/** The files on the phone that have one of these base names. */
+export function listKeptFiles(db: Db, stems: string[]): Promise<Pick<FileRow, 'name' | 'size'>[]> {
+  return readJson(
+    db,
+    sql`select json_group_array(json_object('name', photoFiles.name, 'size', size))
+      from photos cross join photoFiles on photoId = photos.id
+      where ${among(photos.stem, stems)} and path not null and source <> 'demo'`,
+  );
 }
 
 export async function listFiles(db: Db, photoIds: string[]): Promise<FileRow[]> {

@@ -6,7 +6,10 @@ import {
 import { t } from '@/i18n/t';
 import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
+import { ImportScreen } from '@/screens/ImportScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { PlacePickerScreen } from '@/screens/PlacePickerScreen';
+import { TripMapScreen } from '@/screens/TripMapScreen';
 import { TripScreen } from '@/screens/TripScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
 import { useAppSelector } from '@/store/store';
@@ -51,6 +54,21 @@ export function AppNavigator() {
       <Stack.Screen name="Trip" component={TripScreen} options={{ headerRight: () => null }} />
       <Stack.Screen name="Viewer" component={ViewerScreen} options={DARKROOM} />
       <Stack.Screen name="Compare" component={CompareScreen} options={DARKROOM} />
+      <Stack.Screen
+        name="Import"
+        component={ImportScreen}
+        options={{ title: t('imports.title') }}
+      />
+      <Stack.Screen
+        name="PlacePicker"
+        component={PlacePickerScreen}
+        options={{ headerShown: false, gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="TripMap"
+        component={TripMapScreen}
+        options={{ title: t('report.map'), gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -18,12 +18,14 @@ export type Routes = {
   CameraSetup: undefined;
   PlacePicker: undefined;
   Trip: { tripId: string; tab?: 'birds' | 'photos' | 'report' | 'coach' };
+  TripMap: { tripId: string };
   /** Opens on `photoId`, or on the first photo that the filter lists. */
   Viewer: { filter: PhotoFilter; photoId?: string };
   /** The burst that `photoId` belongs to. */
   Compare: { photoId: string; taxonId?: number };
   Species: { taxonId: number };
-  Import: undefined;
+  /** Shows that import's progress or result, else the choice of a source. */
+  Import: { jobId: string } | undefined;
   Settings: undefined;
   About: undefined;
 };

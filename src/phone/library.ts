@@ -12,7 +12,7 @@ function photosIn(scope: LibraryScope): Query {
 
 export const phoneLibrary: PickersPort['library'] = {
   async albums() {
-    if (!(await mayRead())) return [];
+    if (!(await mayRead())) return null;
     const albums = [];
     for (const album of await Album.getAll()) {
       const count = (await photosIn({ albumId: album.id }).exeForMetadata()).length;
@@ -21,16 +21,16 @@ export const phoneLibrary: PickersPort['library'] = {
     return albums;
   },
   async photos(scope) {
-    if (!(await mayRead())) return [];
+    if (!(await mayRead())) return null;
     const picked: Picked[] = [];
+    const unavailable: string[] = [];
     // One by one, since asking iOS for a file fetches it from iCloud.
     for (const asset of await photosIn(scope).orderBy(AssetField.CREATION_TIME).exe()) {
-      picked.push({
-        path: await asset.getUri(),
-        name: await asset.getFilename(),
-        temporary: false,
-      });
+      const name = await asset.getFilename().catch(() => asset.id);
+      const path = await asset.getUri().catch(() => null);
+      if (path) picked.push({ path, name, temporary: false });
+      else unavailable.push(name);
     }
-    return picked;
+    return { picked, unavailable };
   },
 };

@@ -1,5 +1,7 @@
 import type { FilesPort } from '@/ports/files';
+import type { Stamp } from '@/rules/captureTime';
 import { formatByName } from '@/rules/fileNames';
+import type { Body } from '@/types/cameraClock';
 import type { PhotoError, PhotoFormat } from '@/types/photo';
 
 import { readPhoto } from './reader/readPhoto';
@@ -28,6 +30,18 @@ function faultOf(facts: PhotoFacts | null, size: number): PhotoError | null {
   if (!facts) return size === 0 ? 'empty' : 'unreadable';
   if (facts.truncated) return 'truncated';
   return formatOf(facts) === 'raw' && !facts.preview ? 'noPreview' : null;
+}
+
+/** Whether the photo can be shown and analysed without the file itself. */
+export const previewSuffices = (file: Inspected) => file.format === 'raw' && !file.fault;
+
+export function stampOf({ cameraTime, facts }: Inspected, fallbackAt: number): Stamp {
+  const utcOffsetMin = facts?.utcOffsetMin ?? facts?.makerUtcOffsetMin ?? null;
+  return { cameraTime, utcOffsetMin, fallbackAt };
+}
+
+export function bodyOf({ facts }: Inspected): Body {
+  return { cameraModel: facts?.model ?? null, cameraSerial: facts?.serial ?? null };
 }
 
 /** Reads what a file says about itself; null when neither its bytes nor its name are a photo's. */

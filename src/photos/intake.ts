@@ -1,18 +1,20 @@
 import type { Db } from '@/db/database';
+import { discardFiles } from '@/db/discards';
 import { renameFile } from '@/db/photoFiles';
 import { findPhoto } from '@/db/photos';
 import { deleteUpload, findOldestUpload, insertUpload } from '@/db/uploads';
+import type { Sweeper } from '@/removal/sweeper';
 import type { ServiceContext } from '@/serviceContext';
 import type { Filing } from '@/trips/filing';
 import type { PhotoSource } from '@/types/photo';
 import { createSerial } from '@/utils/serial';
 import { createWorker } from '@/utils/worker';
 
-import { inspectFile, type Inspected } from './inspectFile';
-import { matchFile } from './matchFile';
+import { inspectFile, previewSuffices, type Inspected } from './inspectFile';
+import { matchFile, type Match } from './matchFile';
 import { INCOMING_FOLDER, originalPath, previewPath } from './paths';
 import { readUprightPreview } from './reader/embeddedJpeg';
-import { createRecorder } from './recordFile';
+import { createRecorder, hasGoodPicture } from './recordFile';
 
 export type Outcome =
   | { kind: 'skipped' }
@@ -25,6 +27,8 @@ export type Arrival = {
   path: string;
   source: PhotoSource;
   arrivedAt: number;
+  /** Of the source file, where `path` is a copy. */
+  modifiedAt?: number | null;
   /** The same for every file of one import, so that the trips it makes grow with it. */
   importId?: string;
   /** Keep only the embedded JPEG of a RAW. */
@@ -43,7 +47,7 @@ export type Upload = {
 export type Intake = Awaited<ReturnType<typeof createIntake>>;
 
 /** The one way in for photos, from the camera link and from imports alike. */
-export async function createIntake(context: ServiceContext, filing: Filing) {
+export async function createIntake(context: ServiceContext, filing: Filing, sweeper: Sweeper) {
   const { ports, db, transact, events } = context;
   const { files, random, clock } = ports;
   const record = createRecorder(ports, filing);
@@ -51,11 +55,20 @@ export async function createIntake(context: ServiceContext, filing: Filing) {
   const inTurn = createSerial();
   let skippedUploads = 0;
 
-  async function store({ id, name, previewsOnly }: Arrival, file: Inspected) {
+  /** A RAW that joins a photo with a good picture needs no preview of its own. */
+  async function needsPicture(match: Match): Promise<boolean> {
+    if (match.kind !== 'sibling') return true;
+    const photo = await findPhoto(db, match.photoId);
+    return !photo || !hasGoodPicture(photo) || match.replaces !== null;
+  }
+
+  async function store({ id, name, previewsOnly }: Arrival, file: Inspected, match: Match) {
+    const extracts = file.format === 'raw' && (await needsPicture(match));
     const preview =
-      file.format === 'raw' && file.facts ? await readUprightPreview(file.bytes, file.facts) : null;
+      extracts && file.facts ? await readUprightPreview(file.bytes, file.facts) : null;
     if (preview) await files.write(previewPath(id), preview);
-    const original = previewsOnly && preview && !file.fault ? null : originalPath(id, name);
+    const dispensable = previewsOnly && previewSuffices(file) && (preview || !extracts);
+    const original = dispensable ? null : originalPath(id, name);
     if (original && original !== file.path) await files.copy(file.path, original);
     const picture = file.format === 'raw' ? preview && previewPath(id) : original;
     return { originalPath: original, picturePath: picture };
@@ -68,25 +81,31 @@ export async function createIntake(context: ServiceContext, filing: Filing) {
   }
 
   async function take(arrival: Arrival): Promise<Outcome> {
-    const file = await inspectFile(files, arrival);
-    if (!file) return settleUnstored(arrival, { kind: 'skipped' });
+    const inspected = await inspectFile(files, arrival);
+    if (!inspected) return settleUnstored(arrival, { kind: 'skipped' });
+    const { source, modifiedAt = inspected.modifiedAt } = arrival;
+    const file = { ...inspected, modifiedAt };
 
-    const match = await matchFile(db, files, file);
+    const match: Match =
+      source === 'demo'
+        ? { kind: 'new', md5: null }
+        : await matchFile(db, files, file, source === 'ftp');
     if (match.kind === 'duplicate') {
       const tripId = (await findPhoto(db, match.photoId))?.tripId ?? null;
       return settleUnstored(arrival, { ...match, tripId });
     }
 
-    const paths = await store(arrival, file);
+    const paths = await store(arrival, file, match);
     const { outcome, fresh, obsolete } = await transact(async (tx) => {
       const { photoId, tripId, ...rest } = await record(tx, { ...arrival, ...paths, file, match });
       const result = { kind: match.kind === 'new' ? 'added' : 'joined', photoId, tripId } as const;
       await arrival.settle(tx, result);
+      await discardFiles(tx, rest.obsolete);
       return { outcome: result, ...rest };
     });
     if (fresh) events.emit({ type: 'saved', photoId: outcome.photoId });
     events.changed('photos', 'trips', 'storage');
-    for (const path of obsolete) await files.remove(path);
+    if (obsolete.length > 0) sweeper.wake();
     return outcome;
   }
 

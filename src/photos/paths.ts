@@ -17,7 +17,10 @@ export const originalPath = (fileId: string, name: string) =>
     formatByName(name) ? splitName(name).extension.toLowerCase() : 'bin',
   );
 
-export const previewPath = (fileId: string) => inFolder(PHOTOS_FOLDER, fileId, 'preview.jpg');
+const PREVIEW_ENDING = 'preview.jpg';
+
+export const previewPath = (fileId: string) => inFolder(PHOTOS_FOLDER, fileId, PREVIEW_ENDING);
+export const isPreviewPath = (path: string) => path.endsWith(PREVIEW_ENDING);
 
 /** For the thumbnail of a photo or of one bird. */
 export const thumbPath = (id: string) => inFolder(THUMBS_FOLDER, id, 'jpg');

@@ -7,9 +7,10 @@ import { stemOf } from '@/rules/fileNames';
 import type { Filing, Placement, Shot } from '@/trips/filing';
 import type { AnalysisState, PhotoSource } from '@/types/photo';
 
-import type { Inspected } from './inspectFile';
+import { bodyOf, stampOf, type Inspected } from './inspectFile';
 import { createLiveGroups } from './liveGroups';
 import type { Match } from './matchFile';
+import { isPreviewPath } from './paths';
 
 /** A file whose bytes, or whose preview alone, now lie in app storage. */
 export type StoredFile = {
@@ -36,28 +37,30 @@ export function waitingState({ phone }: CorePorts): AnalysisState {
   return phone.canAnalyze() ? 'pending' : 'unsupported';
 }
 
+export function hasGoodPicture(photo: PhotoRow): boolean {
+  return photo.picturePath !== null && photo.analysisState !== 'failed';
+}
+
+/** The file that the photo is named after and shown from. */
+function isMainFile(photo: PhotoRow, file: FileRow | null): boolean {
+  if (!file) return false;
+  return file.path ? file.path === photo.filePath : file.name === photo.name;
+}
+
 /** A later file of an exposure changes nothing, unless the photo still lacks a good picture. */
-function takesOver(photo: PhotoRow, { file }: StoredFile, replaces: FileRow | null): boolean {
+function takesOver(photo: PhotoRow, stored: StoredFile, replaces: FileRow | null): boolean {
+  const { file, picturePath } = stored;
   if (photo.analysisState === 'done') return false;
-  if (replaces?.path === photo.filePath) return true;
-  if (file.fault) return false;
+  if (isMainFile(photo, replaces)) return true;
+  if (file.fault || !picturePath) return false;
   if (photo.analysisState === 'failed') return true;
   return photo.format === 'raw' && file.format === 'jpeg' && photo.analysisState !== 'analyzing';
 }
 
 function shotOf({ file, source, arrivedAt, importId }: StoredFile, photoId: string): Shot {
-  const { facts, cameraTime } = file;
   const live = source === 'ftp';
-  return {
-    photoId,
-    live,
-    importId,
-    body: { cameraModel: facts?.model ?? null, cameraSerial: facts?.serial ?? null },
-    cameraTime,
-    utcOffsetMin: facts?.utcOffsetMin ?? facts?.makerUtcOffsetMin ?? null,
-    fallbackAt: (live ? null : file.modifiedAt) ?? arrivedAt,
-    arrivedAt,
-  };
+  const stamp = stampOf(file, (live ? null : file.modifiedAt) ?? arrivedAt);
+  return { ...stamp, photoId, live, importId, body: bodyOf(file), arrivedAt };
 }
 
 /** Writes the rows for stored files: a new photo in its trip, or one more file of a photo. */
@@ -110,10 +113,13 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
   /** The photo stays where it is, unless this file is the first to give its date. */
   async function renew(tx: Db, stored: StoredFile, photo: PhotoRow): Promise<PhotoRow> {
     const next = { ...photo };
+    const { lat, lon, source, arrivedAt, liveGroup } = photo;
+    const stays = photo.cameraTime === stored.file.cameraTime;
+    // A live photo stays one when an import brings its other file, and the other way round.
+    const origin = stays && stored.source !== source && { source, arrivedAt, liveGroup };
     const save = (placement: Placement) =>
-      updatePhoto(tx, photo.id, Object.assign(next, describe(stored, placement)));
-    const { lat, lon } = photo;
-    if (photo.cameraTime === stored.file.cameraTime) {
+      updatePhoto(tx, photo.id, Object.assign(next, describe(stored, placement), origin));
+    if (stays) {
       await save({ ...photo, position: lat === null || lon === null ? null : { lat, lon } });
     } else {
       const shot = { ...shotOf(stored, photo.id), formerTripId: photo.tripId };
@@ -131,15 +137,16 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
   ): Promise<Recorded> {
     const fresh = takesOver(photo, stored, replaces);
     const next = fresh ? await renew(tx, stored, photo) : { ...photo };
-    if (!fresh && (replaces?.path === photo.filePath || !photo.picturePath)) {
+    const givesPicture = !photo.picturePath && !stored.file.fault;
+    if (!fresh && (isMainFile(photo, replaces) || givesPicture)) {
       next.picturePath = stored.picturePath ?? photo.picturePath;
       next.filePath = stored.originalPath ?? next.picturePath ?? photo.filePath;
       await updatePhoto(tx, photo.id, next);
     }
     if (replaces) await deleteFile(tx, replaces.id);
 
-    const oldPreview = photo.format === 'raw' ? photo.picturePath : null;
-    const obsolete = [replaces?.path, oldPreview].filter(
+    const previews = [photo.picturePath, stored.picturePath].filter((p) => p && isPreviewPath(p));
+    const obsolete = [replaces?.path, ...previews].filter(
       (path): path is string => Boolean(path) && path !== next.picturePath,
     );
     return { photoId: photo.id, tripId: next.tripId, fresh, obsolete };

@@ -11,6 +11,12 @@ export type Picked = {
   temporary: boolean;
 };
 
+export type Selection = {
+  picked: Picked[];
+  /** The names of library photos that could not be fetched from the cloud. */
+  unavailable?: string[];
+};
+
 export type Album = { id: string; title: string; count: number };
 
 /** An album, or the photos taken between two moments (UTC milliseconds). */
@@ -25,8 +31,8 @@ export type PickersPort = {
   libraryPhotos(): Promise<Picked[]>;
   /** Null where the photo library cannot be browsed by day or album. */
   library: {
-    albums(): Promise<Album[]>;
-    photos(scope: LibraryScope): Promise<Picked[]>;
+    albums(): Promise<Album[] | null>;
+    photos(scope: LibraryScope): Promise<Selection | null>;
   } | null;
 };
 

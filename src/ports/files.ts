@@ -5,6 +5,8 @@ export type FileInfo = {
   isFolder: boolean;
   size: number;
   modifiedAt: number | null;
+  /** Where a folder really lies, on a platform whose folders can be links. */
+  realPath?: string;
 };
 
 export type ByteRange = { offset: number; length: number };

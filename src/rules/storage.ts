@@ -1,10 +1,13 @@
 /** Several times the largest RAW that any camera writes. */
 export const MAX_FILE_BYTES = 1_000_000_000;
 
+/** Files and folders that one import looks at: several times what the largest card holds. */
+export const MAX_IMPORT_ENTRIES = 200_000;
+
 const LOW_STORAGE_BYTES = 1_000_000_000;
 
 /** Left free, so that the database and the phone itself can still write. */
-const RESERVED_BYTES = 200_000_000;
+export const RESERVED_BYTES = 200_000_000;
 
 export function isStorageLow(freeBytes: number): boolean {
   return freeBytes < LOW_STORAGE_BYTES;

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ImportCards } from '@/components/import/ImportCards';
 import { EmptyJournal } from '@/components/journal/EmptyJournal';
 import { TripCard } from '@/components/journal/TripCard';
 import { Button } from '@/components/kit/Button';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
 import { TripMenu } from '@/components/trip/TripMenu';
 import { useCorePages } from '@/hooks/useCorePages';
+import { useImports } from '@/hooks/useImports';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import type { TripSummary } from '@/types/journal';
@@ -43,6 +45,9 @@ export function JournalScreen() {
     ['trips', 'photos', 'lifeList'],
     { pageSize: 20 },
   );
+  // A trip with an import leads the list, however old its photos are.
+  const jobs = useImports();
+  const hasNoImport = ({ trip }: TripSummary) => jobs.every((job) => job.tripId !== trip.id);
 
   return (
     <Screen testID="journal.screen" scroll={false}>
@@ -56,19 +61,24 @@ export function JournalScreen() {
       )}
       <Loaded query={trips}>
         {(summaries) =>
-          summaries.length === 0 ? (
+          summaries.length + jobs.length === 0 ? (
             <EmptyJournal />
           ) : (
             <FlashList
               testID="journal.list"
-              data={summaries}
+              data={summaries.filter(hasNoImport)}
               keyExtractor={({ trip }) => trip.id}
               contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 4 }}
               // A new trip has to come into view at the top, not above it.
               maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={trips.loadMore}
               onEndReachedThreshold={2}
-              ListHeaderComponent={ListHeading}
+              ListHeaderComponent={
+                <>
+                  <ListHeading />
+                  <ImportCards jobs={jobs} onMenu={setMenuTrip} />
+                </>
+              }
               renderItem={({ item }) => (
                 <View className="pb-3">
                   <TripCard summary={item} onMenu={setMenuTrip} />

@@ -4,3 +4,4 @@ export { camera } from './cameraSlice';
 export { journal } from './journalSlice';
 export { viewer } from './viewerSlice';
 export { offers } from './offersSlice';
+export { importOptions } from './importSlice';

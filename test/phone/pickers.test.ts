@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { scratchFolder } from '../support/cleanups';
@@ -22,8 +22,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
     phone.pickers.permission.answer = 'denied';
     expect([await pickers.folder(), await pickers.document()]).toEqual([null, null]);
     expect([await pickers.photoFiles(), await pickers.libraryPhotos()]).toEqual([[], []]);
-    expect(await pickers.library?.albums()).toEqual([]);
-    expect(await pickers.library?.photos({ from: 0, to: 1 })).toEqual([]);
+    expect(await pickers.library?.albums()).toBeNull();
+    expect(await pickers.library?.photos({ from: 0, to: 1 })).toBeNull();
   });
 
   test('a folder on a card has its own name and is never marked for removal', async () => {
@@ -68,10 +68,15 @@ describe.each(PLATFORMS)('%s', (platform) => {
       { id: 'Marsh', title: 'Marsh', count: 2 },
       { id: 'Garden', title: 'Garden', count: 1 },
     ]);
-    expect(await library.photos({ albumId: 'Garden' })).toMatchObject([{ name: 'c.jpg' }]);
     const day = await library.photos({ from: 200, to: 299 });
-    expect(day).toMatchObject([{ name: 'b.jpg', temporary: false }]);
-    expect(await files.readText(day[0]!.path)).toBe('inside b.jpg');
+    expect(day).toMatchObject({ picked: [{ name: 'b.jpg', temporary: false }], unavailable: [] });
+    expect(await files.readText(day!.picked[0]!.path)).toBe('inside b.jpg');
+
+    rmSync(join(folder, 'a.jpg'));
+    expect(await library.photos({ albumId: 'Marsh' })).toMatchObject({
+      picked: [{ name: 'b.jpg' }],
+      unavailable: ['a.jpg'],
+    });
   });
 
   test('shares take turns, and other apps see the wanted name', async () => {

@@ -1,15 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { Note } from '@/components/kit/Note';
 import { useCore } from '@/context/CoreContext';
-import { useDevice } from '@/context/DeviceContext';
+import { useKeepScreenOn } from '@/hooks/useKeepScreenOn';
 import { t } from '@/i18n/t';
 
 /** Keeps the screen on while locking would stop the photos, and says why. */
 export function ScreenOnNote() {
   const core = useCore();
-  const device = useDevice();
   // Not `useCoreQuery`, which rests while another screen is in front.
   const { data: needed } = useQuery({
     queryKey: ['lockedReceiving.needsScreenOn'],
@@ -17,11 +15,7 @@ export function ScreenOnNote() {
     meta: { topics: ['trips', 'location', 'settings'] },
   });
 
-  useEffect(() => {
-    if (!needed) return;
-    device.keepScreenOn(true);
-    return () => device.keepScreenOn(false);
-  }, [device, needed]);
+  useKeepScreenOn(needed === true);
 
   if (!needed) return null;
   return <Note testID="field.screenOn" tone="warning" message={t('phone.screenOn')} />;

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/kit/Card';
@@ -16,9 +16,9 @@ import { tripCounts, tripWhen } from './tripWords';
 
 const COVER_ASPECT = 3 / 2;
 
-type Props = { summary: TripSummary; onMenu(summary: TripSummary): void };
+type Props = { summary: TripSummary; onMenu(summary: TripSummary): void; children?: ReactNode };
 
-export const TripCard = memo(function TripCard({ summary, onMenu }: Props) {
+export const TripCard = memo(function TripCard({ summary, onMenu, children }: Props) {
   const navigation = useAppNavigation();
   const { trip, cover } = summary;
   const title = tripTitle(trip);
@@ -53,6 +53,7 @@ export const TripCard = memo(function TripCard({ summary, onMenu }: Props) {
           className="absolute right-1 top-0"
         />
       </View>
+      {children}
     </Card>
   );
 });

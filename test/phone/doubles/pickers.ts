@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
@@ -65,7 +65,10 @@ export function createPickers(system: System) {
     async exe() {
       if (permission.state.status !== 'granted') throw new Error('Missing permission');
       return this.items.map(({ path }) => ({
-        getUri: async () => system.uriOf(path),
+        async getUri() {
+          if (!existsSync(path)) throw new Error('The asset could not be downloaded');
+          return system.uriOf(path);
+        },
         getFilename: async () => basename(path),
       }));
     }
