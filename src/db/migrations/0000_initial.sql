@@ -210,6 +210,7 @@ CREATE TABLE `photos` (
 	`mark` text DEFAULT 'none' NOT NULL,
 	`burstId` text,
 	`picturePath` text,
+	`previewBytes` integer,
 	`thumbPath` text,
 	`width` integer,
 	`height` integer,

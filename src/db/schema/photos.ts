@@ -43,6 +43,8 @@ export const photos = sqliteTable(
     mark: text().$type<Mark>().notNull().default('none'),
     burstId: text(),
     picturePath: text(),
+    /** The picture's size, where it is a RAW's preview and so a file of its own. */
+    previewBytes: integer(),
     thumbPath: text(),
     width: integer(),
     height: integer(),
