@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { Body, BodyRange, ClockShift } from '@/types/cameraClock';
+import type { Body, ClockShift } from '@/types/cameraClock';
 
 import type { Db } from './database';
 import { readJson } from './jsonRows';

@@ -99,3 +99,17 @@ test('positions, bursts and firsts follow a shift over New Year, and its undo', 
   for (const shift of await core.cameraClock.shifts(id)) await core.cameraClock.undo(shift.id);
   expect(await facts()).toEqual(before);
 });
+
+test('live photos that a slow clock sent into yesterday’s trip leave it, and return on undo', async () => {
+  const { id, send, cameraClock, clock, trips, journal } = await onTrip();
+  const counts = async () => (await journal()).map((trip) => trip.times.length);
+  clock.advance(HOUR);
+  await trips.end();
+  clock.advance(23 * HOUR);
+  for (let shot = 0; shot < 3; shot += 1) await send(-24 * HOUR);
+
+  const shift = await cameraClock.accept(id);
+  expect(await counts()).toEqual([0, 3]);
+  await cameraClock.undo(shift!.id);
+  expect(await counts()).toEqual([3]);
+});

@@ -14,7 +14,7 @@ export const field = {
   lowStorage: 'Only {free} is left. New photos still arrive, but free up space soon.',
   fullStorage: 'Only {free} is left, so new photos stay on the camera. Free up space to get them.',
   noTripTitle: 'Ready when the birds are',
-  noTrip: 'Start a trip, and each shot appears here as you take it.',
+  noTrip: 'Start a trip to see each shot here.',
   noPhotosTitle: 'Waiting for the first shot',
   noPhotos: 'Photos appear here a moment after your camera sends them.',
   moreBirds: { one: '+{count} bird', other: '+{count} birds' },
