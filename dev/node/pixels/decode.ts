@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import decodeHeif from 'heic-decode';
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
 import type { Size } from '@/types/geometry';
@@ -49,6 +48,8 @@ async function decodeWithSharp(bytes: Buffer): Promise<Decoded> {
 
 /** sharp's build has no HEVC. libheif applies the container's turn, which EXIF only repeats. */
 async function decodeWithLibheif(bytes: Buffer): Promise<Decoded> {
+  // Loaded only when needed: it is WebAssembly, which benchmarks without a JIT cannot run.
+  const { default: decodeHeif } = await import('heic-decode');
   const images = await decodeHeif.all({ buffer: bytes });
   try {
     const main = images.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a));
