@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Device } from '@/ports/device';
 
+import app from '../../app.json';
 import { encodePath, ROUTES } from '../host/routes';
 import { browserPickers } from './pickers';
 
@@ -12,6 +13,7 @@ const isTyping = ({ target }: KeyboardEvent) =>
   target instanceof Element && target.matches('input, textarea');
 
 export const browserDevice: Device = {
+  appVersion: app.expo.version,
   fileUri: (path) => `${location.origin}${ROUTES.files}/${encodePath(path)}`,
   pickers: browserPickers,
   async share({ uri, name }) {

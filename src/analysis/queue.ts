@@ -96,8 +96,13 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
       else if (canAnalyze) await analyze(photo, picture);
       else await saveOutline(photo, picture);
     } catch (error) {
-      ports.onError(error);
-      await fail(photo, 'analysisFailed');
+      const modelsWereDeleted = canAnalyze && !hasModels();
+      if (modelsWereDeleted) {
+        await resetUnfinished(db, waitingState(ports));
+      } else {
+        ports.onError(error);
+        await fail(photo, 'analysisFailed');
+      }
     } finally {
       picture?.release();
     }

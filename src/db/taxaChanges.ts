@@ -1,10 +1,11 @@
-import { and, eq, exists, notInArray, sql } from 'drizzle-orm';
+import { and, eq, exists, ne, notInArray, sql } from 'drizzle-orm';
 
 import type { TaxonChange, SpeciesConcept } from '@/taxa/successors';
 import type { TaxonReview } from '@/types/taxon';
 
 import type { Db } from './database';
 import { detections } from './schema/detections';
+import { photos } from './schema/photos';
 import { taxa, taxonChanges } from './schema/taxa';
 import { findTaxonNames, taxonNameColumns } from './taxa';
 
@@ -29,12 +30,21 @@ export async function writeChanges(tx: Db, changes: TaxonChange[]): Promise<void
     on conflict (taxonId) do update set kind = excluded.kind, successorIds = excluded.successorIds`);
 }
 
-/** A review ends when it is dismissed, or when no photo has the old name any more. */
-export async function listReviews(db: Db): Promise<TaxonReview[]> {
-  const sightings = db
+/** Dismissed birds are left out, since a new name would bring them back. */
+const birdsUnderReview = (db: Db, taxonId: number | typeof taxonChanges.taxonId) =>
+  db
     .select({ id: detections.id })
     .from(detections)
-    .where(eq(detections.taxonId, taxonChanges.taxonId));
+    .innerJoin(photos, and(eq(photos.id, detections.photoId), ne(photos.source, 'demo')))
+    .where(and(eq(detections.taxonId, taxonId), eq(detections.dismissed, false)));
+
+export async function listBirdsUnderReview(db: Db, taxonId: number): Promise<string[]> {
+  return (await birdsUnderReview(db, taxonId)).map(({ id }) => id);
+}
+
+/** A review ends when it is dismissed, or when no photo has the old name any more. */
+export async function listReviews(db: Db): Promise<TaxonReview[]> {
+  const sightings = birdsUnderReview(db, taxonChanges.taxonId);
   const rows = await db
     .select({ kind: taxonChanges.kind, taxon: taxonNameColumns, ids: taxonChanges.successorIds })
     .from(taxonChanges)

@@ -109,6 +109,8 @@ export async function createModelService(context: ServiceContext) {
 
   const api = {
     status: async () => status(),
+    /** The files of the pack in use, each with its source and licence. */
+    files: async () => store.installed()?.manifest.files ?? [],
     /** Agrees to the download, resumes it or tries it again. It resolves once that is under way. */
     download: () => inTurn(async () => (status().state === 'ready' ? undefined : want())),
     /** Takes the host's present pack, fetching the files that are missing, changed or damaged. */
@@ -130,5 +132,9 @@ export async function createModelService(context: ServiceContext) {
       }),
   };
 
-  return { installed: store.installed, api };
+  /** The pack in use, and what has come of another. */
+  const bytesOnPhone = () =>
+    (status().installed?.bytes ?? 0) + (store.incoming() ? progress.doneBytes : 0);
+
+  return { installed: store.installed, bytesOnPhone, api };
 }

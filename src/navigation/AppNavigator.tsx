@@ -4,11 +4,13 @@ import {
 } from '@react-navigation/native-stack';
 
 import { t } from '@/i18n/t';
+import { AboutScreen } from '@/screens/AboutScreen';
 import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PlacePickerScreen } from '@/screens/PlacePickerScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TripMapScreen } from '@/screens/TripMapScreen';
 import { TripScreen } from '@/screens/TripScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
@@ -69,6 +71,12 @@ export function AppNavigator() {
         component={TripMapScreen}
         options={{ title: t('report.map'), gestureEnabled: false }}
       />
+      <Stack.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('common.settings') }}
+      />
+      <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title') }} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
@@ -14,6 +15,7 @@ import { uriOf } from './storage';
 const KEEP_AWAKE_TAG = 'pinfeather';
 
 export const phoneDevice: Device = {
+  appVersion: Constants.expoConfig?.version ?? '',
   fileUri: uriOf,
   pickers: phonePickers,
   share,

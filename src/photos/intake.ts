@@ -71,7 +71,7 @@ export async function createIntake(context: ServiceContext, filing: Filing, swee
     const original = dispensable ? null : originalPath(id, name);
     if (original && original !== file.path) await files.copy(file.path, original);
     const picture = file.format === 'raw' ? preview && previewPath(id) : original;
-    return { originalPath: original, picturePath: picture };
+    return { originalPath: original, picturePath: picture, previewBytes: preview?.length ?? null };
   }
 
   async function settleUnstored(arrival: Arrival, outcome: Outcome): Promise<Outcome> {

@@ -25,7 +25,16 @@ function detectionView(row: NamedDetection, names: Map<number, TaxonName>): Dete
 }
 
 function photoView(row: PhotoRow, files: FileRow[], detections: Detection[]): Photo {
-  const { stem, arrivedAt, liveGroup, hasOwnPosition, cameraSerial, attempts, ...fields } = row;
+  const {
+    stem,
+    arrivedAt,
+    liveGroup,
+    hasOwnPosition,
+    cameraSerial,
+    attempts,
+    previewBytes,
+    ...fields
+  } = row;
   return {
     ...fields,
     error: row.analysisState === 'failed' ? row.error : null,

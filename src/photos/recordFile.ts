@@ -21,6 +21,7 @@ export type StoredFile = {
   importId?: string;
   originalPath: string | null;
   picturePath: string | null;
+  previewBytes: number | null;
   match: Exclude<Match, { kind: 'duplicate' }>;
 };
 
@@ -80,6 +81,7 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
       stem: stemOf(file.name),
       filePath: stored.originalPath ?? stored.picturePath ?? '',
       picturePath: stored.picturePath,
+      previewBytes: stored.previewBytes,
       format: file.format,
       takenAt,
       utcOffsetMin,
@@ -140,6 +142,7 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
     const givesPicture = !photo.picturePath && !stored.file.fault;
     if (!fresh && (isMainFile(photo, replaces) || givesPicture)) {
       next.picturePath = stored.picturePath ?? photo.picturePath;
+      if (stored.picturePath) next.previewBytes = stored.previewBytes;
       next.filePath = stored.originalPath ?? next.picturePath ?? photo.filePath;
       await updatePhoto(tx, photo.id, next);
     }

@@ -4,7 +4,7 @@ import { withNews, type BirdNews, type Line } from '@/rules/announcements';
 import type { ServiceContext } from '@/serviceContext';
 import { createWorker } from '@/utils/worker';
 
-import { wordImport, wordLine } from './spokenWords';
+import { SAMPLE_LINE, wordImport, wordLine } from './spokenWords';
 
 export type Announcer = ReturnType<typeof createAnnouncer>;
 
@@ -14,6 +14,7 @@ export function createAnnouncer({ ports, db, events, settings, onClose }: Servic
   let lines: Line[] = [];
   let summaries: string[] = [];
   let speaking = false;
+  let sampleDue = false;
 
   async function canBeHeard(): Promise<boolean> {
     const { announce, useSpeaker } = settings.current();
@@ -38,6 +39,8 @@ export function createAnnouncer({ ports, db, events, settings, onClose }: Servic
   }
 
   const worker = createWorker(async () => {
+    if (sampleDue && !speaking) say(SAMPLE_LINE).catch(ports.onError);
+    sampleDue = false;
     if (speaking || lines.length + summaries.length === 0) return false;
     if (!(await canBeHeard())) [lines, summaries] = [[], []];
     const line = lines.shift();
@@ -48,7 +51,17 @@ export function createAnnouncer({ ports, db, events, settings, onClose }: Servic
   }, ports.onError);
   onClose(worker.stop);
 
+  const api = {
+    canBeHeard,
+    /** Asked for, so it needs no earbuds. A line that is being spoken is sample enough. */
+    async sample(): Promise<void> {
+      sampleDue = true;
+      worker.wake();
+    },
+  };
+
   return {
+    api,
     /** Resolves when the next line, if any, has begun. */
     idle: worker.idle,
 

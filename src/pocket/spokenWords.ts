@@ -21,6 +21,11 @@ export function wordLine({ reason, score, sure }: Line, species: Species): strin
   });
 }
 
+export const SAMPLE_LINE = t('pocket.best', {
+  name: t('pocket.sampleBird'),
+  score: t('pocket.score', { score: 88 }),
+});
+
 export function wordImport({ photos, species, toConfirm }: ImportTally): string {
   const facts = [
     t('common.photos', { count: photos }),

@@ -40,6 +40,7 @@ export type SharedFile = { uri: string; name: string; mimeType: string };
 
 /** Everything that an entry point hands to the screens. */
 export type Device = {
+  appVersion: string;
   /** Where an image view or `share` finds a file of app storage. */
   fileUri(path: string): string;
   pickers: PickersPort;

@@ -4,15 +4,14 @@ import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Note } from '@/components/kit/Note';
 import { ProgressRing } from '@/components/kit/Progress';
-import { SwitchRow } from '@/components/kit/SwitchRow';
 import { Text } from '@/components/kit/Text';
 import { useFieldChecks } from '@/hooks/useFieldChecks';
-import { useSettings } from '@/hooks/useSettings';
 import { formatBytes } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { STATED_MODEL_BYTES, type ModelStatus } from '@/models/modelStatus';
 
 import { downloadShare } from './downloadShare';
+import { WifiOnlyRow } from './WifiOnlyRow';
 
 type Props = { status: ModelStatus };
 
@@ -27,7 +26,6 @@ function amount({ state, doneBytes, totalBytes, installed }: ModelStatus): strin
 
 /** The offer of the models, or how their download stands, with the network and Wi-Fi only. */
 export function DownloadCard({ status }: Props) {
-  const { settings, update } = useSettings();
   const network = useFieldChecks().data?.network.type;
   const { state } = status;
 
@@ -41,7 +39,6 @@ export function DownloadCard({ status }: Props) {
     );
   }
 
-  const onData = network === 'cellular' && state !== 'ready';
   return (
     <View className="gap-3">
       {state === 'failed' && (
@@ -77,14 +74,7 @@ export function DownloadCard({ status }: Props) {
           label={t('models.network')}
           value={network && t(`models.network.${network}`)}
         />
-        <SwitchRow
-          testID="models.wifiOnly"
-          icon="wifi"
-          label={t('models.wifiOnly')}
-          detail={onData ? t(settings.wifiOnly ? 'models.willWait' : 'models.usesData') : undefined}
-          value={settings.wifiOnly}
-          onChange={(wifiOnly) => update({ wifiOnly })}
-        />
+        <WifiOnlyRow onData={network === 'cellular' && state !== 'ready'} />
       </RowCard>
     </View>
   );

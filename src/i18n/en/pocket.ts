@@ -10,6 +10,7 @@ export const pocket = {
   possible: 'possible {name}',
   score: 'score {score}',
   tooSmall: 'too small to score',
+  sampleBird: 'Common Kingfisher',
   imported: 'Import finished: {facts}.',
   toConfirm: '{count} to confirm for your life list',
   'card.waiting': 'Waiting for the next shot',

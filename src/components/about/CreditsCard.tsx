@@ -1,0 +1,15 @@
+import { SettingsCard } from '@/components/settings/SettingsCard';
+import type { Credit } from '@/types/credit';
+
+import { CreditRow } from './CreditRow';
+
+export function CreditsCard({ title, credits }: { title: string; credits: Credit[] }) {
+  if (credits.length === 0) return null;
+  return (
+    <SettingsCard title={title}>
+      {credits.map((credit) => (
+        <CreditRow key={credit.title} credit={credit} />
+      ))}
+    </SettingsCard>
+  );
+}

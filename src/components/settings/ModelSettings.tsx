@@ -1,0 +1,61 @@
+import { Button } from '@/components/kit/Button';
+import { RowCard } from '@/components/kit/Card';
+import { ListRow } from '@/components/kit/ListRow';
+import { Note } from '@/components/kit/Note';
+import { DownloadButton } from '@/components/onboarding/DownloadButton';
+import { DownloadCard } from '@/components/onboarding/DownloadCard';
+import { WifiOnlyRow } from '@/components/onboarding/WifiOnlyRow';
+import { formatBytes, joinFacts } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import type { ModelStatus } from '@/models/modelStatus';
+
+import { Section } from './SettingsCard';
+import { useModelUpkeep } from './useModelUpkeep';
+
+export function ModelSettings({ status }: { status: ModelStatus }) {
+  const { redownload, remove, outcome } = useModelUpkeep();
+  const { installed, doneBytes } = status;
+  const ready = status.state === 'ready';
+
+  return (
+    <Section testID="settings.models" title={t('models.title')}>
+      {installed && (
+        <RowCard>
+          <ListRow
+            testID="settings.modelVersion"
+            icon="check-circle"
+            label={t('settings.modelVersion', installed)}
+            detail={joinFacts(
+              t('settings.modelsReady'),
+              formatBytes(installed.bytes),
+              t('common.species', { count: installed.speciesCount }),
+            )}
+          />
+          {ready && <WifiOnlyRow />}
+          {ready && (
+            <ListRow
+              testID="settings.redownload"
+              icon="download"
+              label={t('settings.redownload')}
+              detail={t('settings.redownloadDetail')}
+              right={null}
+              onPress={redownload.run}
+            />
+          )}
+        </RowCard>
+      )}
+      {!!outcome && <Note testID="settings.modelOutcome" tone="success" message={outcome} />}
+      {!ready && <DownloadCard status={status} />}
+      <DownloadButton status={status} size="regular" />
+      {(!!installed || doneBytes > 0) && (
+        <Button
+          testID="settings.deleteModels"
+          variant="destructive"
+          icon="trash-alt"
+          label={t(installed ? 'settings.deleteModels' : 'settings.deleteDownload')}
+          onPress={remove.run}
+        />
+      )}
+    </Section>
+  );
+}

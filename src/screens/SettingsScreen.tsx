@@ -1,0 +1,42 @@
+import { ListRow } from '@/components/kit/ListRow';
+import { Loaded } from '@/components/kit/LoadState';
+import { Screen } from '@/components/kit/Screen';
+import { AnnouncementSettings } from '@/components/settings/AnnouncementSettings';
+import { LocationSettings } from '@/components/settings/LocationSettings';
+import { ModelSettings } from '@/components/settings/ModelSettings';
+import { SettingsCard } from '@/components/settings/SettingsCard';
+import { StandbySettings } from '@/components/settings/StandbySettings';
+import { StorageSettings } from '@/components/settings/StorageSettings';
+import { TaxaSettings } from '@/components/settings/TaxaSettings';
+import { useModelStatus } from '@/hooks/useModelStatus';
+import { t } from '@/i18n/t';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  return (
+    <Screen testID="settings.screen">
+      <Loaded query={useModelStatus()}>
+        {(models) => (
+          <>
+            {/* A phone that names no birds has nothing to announce. */}
+            {models.state !== 'unsupported' && <AnnouncementSettings />}
+            <LocationSettings />
+            <StandbySettings />
+            <StorageSettings />
+            <ModelSettings status={models} />
+            <TaxaSettings />
+            <SettingsCard title={t('about.title')}>
+              <ListRow
+                testID="settings.about"
+                icon="feather-alt"
+                label={t('about.row')}
+                detail={t('about.rowDetail')}
+                onPress={() => navigation.navigate('About')}
+              />
+            </SettingsCard>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

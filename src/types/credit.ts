@@ -1,0 +1,8 @@
+export type Credit = {
+  title: string;
+  by?: string;
+  licence?: string;
+  /** Where it came from and what was changed. */
+  note?: string;
+  url?: string;
+};
