@@ -1,7 +1,7 @@
 const inNode = require('../support/jestInNode');
 
 /** The adapters run on these libraries' own JavaScript, which ships as TypeScript or ES modules. */
-const LIBRARIES = 'react-native-tcp-socket/src|expo-file-system/src|expo-sqlite/build';
+const LIBRARIES = 'react-native-tcp-socket/src|expo-(asset|file-system)/src|expo-sqlite/build';
 
 const adapters = {
   ...inNode,
@@ -45,7 +45,7 @@ const wholeApp = (platform) => ({
       'babel-jest',
       { configFile: false, presets: ['babel-preset-expo'], caller: { name: 'metro', platform } },
     ],
-    '\\.jsx?$': swc({ syntax: 'ecmascript', jsx: true }),
+    '\\.m?jsx?$': swc({ syntax: 'ecmascript', jsx: true }),
     '\\.ts$': swc({ syntax: 'typescript' }),
     '\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
   },
