@@ -1,5 +1,6 @@
 import { useConfirm } from '@/context/ConfirmContext';
 import { useCore } from '@/context/CoreContext';
+import { useMarkDesk } from '@/context/MarkDeskContext';
 import { useToast } from '@/context/ToastContext';
 import { t } from '@/i18n/t';
 import type { BurstScope } from '@/types/culling';
@@ -17,7 +18,13 @@ export function usePickBest() {
   const core = useCore();
   const confirm = useConfirm();
   const toast = useToast();
-  const undo = useAction((way: MarkChange[]) => core.marks.set(way), t('common.saveFailed'));
+  const desk = useMarkDesk();
+
+  const undo = useAction(async (way: MarkChange[]) => {
+    await core.marks.set(way);
+    // The toast outlives its screen, so the viewer may be showing these photos by now.
+    desk.clear();
+  }, t('common.saveFailed'));
 
   return useAction(async (scope: BurstScope) => {
     const plan = await core.bursts.planPickBest(scope);

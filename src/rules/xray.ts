@@ -10,6 +10,7 @@ export const ON_BIRD_FROM = 40;
 
 /** The share of the bird, or of what lies round it, that must be sharp to say that focus is there. */
 const TELLING_SHARE = 0.2;
+const MOST = 0.5;
 
 /** A cell is measured on the edges up to two cells away, as steps across and down. */
 const REACH = [-2, 0, 2].flatMap((x) =>
@@ -30,7 +31,7 @@ export function litCells({ columns, rows, focus, mask }: FocusMap): number[] {
   });
 }
 
-export type FocusVerdict = 'sharp' | 'fair' | 'onBody' | 'onSurroundings' | 'soft';
+export type FocusVerdict = 'sharp' | 'headOnly' | 'fair' | 'onBody' | 'onSurroundings' | 'soft';
 
 function sharpShare({ focus, mask }: FocusMap, onBird: boolean): number {
   const cells = focus.filter((_, cell) => (mask[cell] ?? 0) >= ON_BIRD_FROM === onBird);
@@ -42,7 +43,10 @@ export function focusVerdict(
   { sharpness }: Pick<Detection, 'sharpness'>,
   map: FocusMap | null,
 ): FocusVerdict {
-  if (sharpness >= SOFT_BELOW) return Math.round(100 * sharpness) >= SHARP_FROM ? 'sharp' : 'fair';
+  if (Math.round(100 * sharpness) >= SHARP_FROM) {
+    return map && sharpShare(map, true) < MOST ? 'headOnly' : 'sharp';
+  }
+  if (sharpness >= SOFT_BELOW) return 'fair';
   if (map && sharpShare(map, true) >= TELLING_SHARE) return 'onBody';
   return map && sharpShare(map, false) >= TELLING_SHARE ? 'onSurroundings' : 'soft';
 }

@@ -116,11 +116,12 @@ it('culls bird by bird: compares a burst, settles it, goes on, and corrects a na
   expect(await marksOf(app)).toBe('rrfpr--');
 });
 
-it('shows and marks photos that have no score', async () => {
+it('shows and marks photos that have no score, or only a thumbnail', async () => {
   const app = await openApp({ before: (core) => shootBurst(core, [[], new Error('no memory')]) });
   const { page, standIns, errors } = app;
   errors.length = 0;
-  const [, failed] = await app.photos();
+  const [empty, failed] = await app.photos();
+  await app.ports.sql.run('update photos set picturePath = null where id = ?', [`${empty?.id}`]);
   standIns.analyzer.script(`${failed?.name}`, kingfisher(0.7));
   standIns.analyzer.hold();
   await app.fire({ takenAt: MORNING + 60_000 });
@@ -128,6 +129,7 @@ it('shows and marks photos that have no score', async () => {
 
   await tap(page, 'feed.open', 'No bird found');
   await see(page, 'viewer.name', 'No bird found');
+  await see(page, 'viewer.cleanedUp');
   await tap(page, 'viewer.zoom.head');
   await tap(page, 'viewer.reject');
   await see(page, 'viewer.failed', 'Something went wrong');

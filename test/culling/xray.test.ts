@@ -14,7 +14,8 @@ function mapOf(row: string): FocusMap {
 }
 
 it.each([
-  [0.7, '.bb.', 'sharp'],
+  [0.7, '.BB.', 'sharp'],
+  [0.7, 'Bbb.', 'headOnly'],
   [0.69, '.BB.', 'fair'],
   [0.5, '.bb.', 'fair'],
   [0.49, '.bB.', 'onBody'],

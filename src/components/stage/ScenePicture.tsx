@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -50,8 +51,7 @@ export type Overlays = { xray: boolean; focusPoint: boolean; birds: boolean };
 
 type Props = { scene: Scene; nudge: SharedValue<Nudge>; closeUps: CloseUp[]; overlays: Overlays };
 
-/** The thumbnail at once, and over it the whole picture or a close-up as soon as that has loaded. */
-export function ScenePicture({ scene, nudge, closeUps, overlays }: Props) {
+function Layers({ scene, nudge, closeUps, overlays }: Props) {
   const { photo, bird, pixels, placement, request } = scene;
   const nudged = useAnimatedStyle(() => {
     const { x, y, scale } = limitNudge(placement, nudge.get());
@@ -123,3 +123,16 @@ export function ScenePicture({ scene, nudge, closeUps, overlays }: Props) {
     </View>
   );
 }
+
+const viewOf = ({ scene, overlays }: Props) =>
+  JSON.stringify([scene.placement, scene.request, overlays]);
+
+/** Scenes are worked out anew for every tap, and most come out as they were. */
+const looksTheSame = (a: Props, b: Props) =>
+  a.scene.photo === b.scene.photo &&
+  a.scene.bird === b.scene.bird &&
+  a.closeUps === b.closeUps &&
+  viewOf(a) === viewOf(b);
+
+/** The thumbnail at once, and over it the whole picture or a close-up as soon as that has loaded. */
+export const ScenePicture = memo(Layers, looksTheSame);

@@ -33,6 +33,7 @@ export const viewer = {
   'band.fair': 'Fair',
   'band.soft': 'Soft',
   'focus.sharp': 'The bird is in focus',
+  'focus.headOnly': 'The head is in focus',
   'focus.fair': 'Nearly in focus',
   'focus.onBody': 'Body sharp, head soft',
   'focus.onSurroundings': 'Focus missed the bird',

@@ -28,13 +28,16 @@ export async function pointOn(element: Locator, at: Point = { x: 0.5, y: 0.5 }):
 export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 
 const STEPS = 10;
+const STEP_S = 0.02;
 
-/** Moves each finger along a straight line, all at once. */
+/** Moves each finger along a straight line, all at once, at an even speed however busy the machine. */
 export async function touch(page: Page, ...fingers: [from: Point, to: Point][]): Promise<void> {
   const browser = await page.context().newCDPSession(page);
+  const began = Date.now() / 1000 - STEPS * STEP_S;
   for (let step = 0; step <= STEPS; step += 1) {
     await browser.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
+      timestamp: began + step * STEP_S,
       touchPoints: fingers.map(([from, to], id) => ({
         id,
         x: from.x + ((to.x - from.x) * step) / STEPS,
@@ -42,7 +45,11 @@ export async function touch(page: Page, ...fingers: [from: Point, to: Point][]):
       })),
     });
   }
-  await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await browser.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: began + STEPS * STEP_S,
+  });
   await browser.detach();
 }
 
