@@ -1,0 +1,103 @@
+import { strToU8, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
+
+import type { FilesPort } from '@/ports/files';
+import { createBreather } from '@/utils/pause';
+
+/** Without a JIT, the checksum of this much takes about one frame. */
+const READ_BYTES = 256 * 1024;
+const WRITE_BYTES = 256 * 1024;
+
+/** Compressed content, which any number of entries can share. */
+export type Packed = Pick<ZipInputFile, 'size' | 'crc' | 'compression'> & {
+  bytes: Uint8Array<ArrayBuffer>;
+};
+
+/** Await each call before the next. A name has `/` between its folders. */
+export type ZipWriter = {
+  add(name: string, content: Packed): Promise<void>;
+  /** Stores a file as it is, piece by piece. Throwing from `onRead` gives up the whole archive. */
+  addFile(name: string, path: string, onRead?: (bytes: number) => void): Promise<void>;
+};
+
+function concat(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const whole = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    whole.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return whole;
+}
+
+export function packText(text: string): Packed {
+  const chunks: Uint8Array[] = [];
+  // By default each stream would take a table of 2 MB.
+  const stream = new ZipDeflate('', { level: 1, mem: 0 });
+  stream.ondata = (error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  };
+  stream.push(strToU8(text), true);
+  const { size, crc, compression } = stream;
+  return { size, crc, compression, bytes: concat(chunks) };
+}
+
+/**
+ * Writes the archive as `fill` adds to it, and keeps only its list of entries in memory. Past
+ * 65,535 entries or 4 GB it becomes Zip64. After a failure no file is left.
+ */
+export async function writeZip(
+  files: FilesPort,
+  path: string,
+  fill: (zip: ZipWriter) => Promise<void>,
+): Promise<void> {
+  const breathe = createBreather();
+  const unwritten: Uint8Array[] = [];
+  let unwrittenBytes = 0;
+
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    unwritten.push(chunk);
+    unwrittenBytes += chunk.length;
+  });
+
+  async function flush(): Promise<void> {
+    unwrittenBytes = 0;
+    await files.append(path, concat(unwritten.splice(0)));
+  }
+
+  async function keepUp(): Promise<void> {
+    if (unwrittenBytes >= WRITE_BYTES) await flush();
+    await breathe();
+  }
+
+  const writer: ZipWriter = {
+    add(filename, { size, crc, compression, bytes }) {
+      const entry: ZipInputFile = { filename, size, crc, compression };
+      zip.add(entry);
+      entry.ondata?.(null, bytes, true);
+      return keepUp();
+    },
+    async addFile(name, from, onRead) {
+      const entry = new ZipPassThrough(name);
+      zip.add(entry);
+      for (let more = true; more;) {
+        const piece = await files.read(from, { offset: entry.size, length: READ_BYTES });
+        more = piece.length === READ_BYTES;
+        entry.push(piece, !more);
+        onRead?.(piece.length);
+        await keepUp();
+      }
+    },
+  };
+
+  await files.remove(path);
+  try {
+    await fill(writer);
+    zip.end();
+    await flush();
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+}
