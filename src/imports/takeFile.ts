@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
 import type { Db } from '@/db/database';
 import { discardFiles } from '@/db/discards';
 import {
@@ -76,7 +78,10 @@ export function createFileTaker({ ports, db, transact }: ServiceContext, intake:
     }
   }
 
-  async function fetch(job: ImportJob, entry: ImportFile): Promise<Fetched | Verdict | Obstacle> {
+  async function fetchFile(
+    job: ImportJob,
+    entry: ImportFile,
+  ): Promise<Fetched | Verdict | Obstacle> {
     if (!entry.path) return failed(entry.error ?? 'missing');
     const found = await find(entry.path);
     if (found?.size !== entry.size && (await isSourceGone(entry))) return 'sourceMissing';
@@ -124,9 +129,9 @@ export function createFileTaker({ ports, db, transact }: ServiceContext, intake:
     } catch (error) {
       // Once the file is recorded, what is stored belongs to a photo.
       if ((await findNextFile(db, job.id))?.position !== entry.position) throw error;
-      const wasCopied = path !== file.path;
-      if (wasCopied) ports.onError(error);
-      return diagnose(entry, wasCopied ? 'notSaved' : 'cannotOpen');
+      const isOwnFault = path !== file.path || error instanceof DrizzleQueryError;
+      if (isOwnFault) ports.onError(error);
+      return diagnose(entry, isOwnFault ? 'notSaved' : 'cannotOpen');
     }
   }
 
@@ -136,7 +141,11 @@ export function createFileTaker({ ports, db, transact }: ServiceContext, intake:
 
     /** Settles the file, or leaves it waiting and says what stands in the way. */
     async take(job: ImportJob, entry: ImportFile): Promise<Obstacle | null> {
-      const fetched = await fetch(job, entry).catch(() => diagnose(entry, 'cannotOpen'));
+      const fetched = await fetchFile(job, entry).catch((error) => {
+        // A failing database stops the job, since it is no fault of the file.
+        if (error instanceof DrizzleQueryError) throw error;
+        return diagnose(entry, 'cannotOpen');
+      });
       const isReady = typeof fetched === 'object' && 'file' in fetched;
       const open = isReady ? await handOver(job, entry, fetched) : fetched;
       if (open === null || typeof open === 'string') return open;

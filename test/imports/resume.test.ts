@@ -145,6 +145,22 @@ test('a disk that fills up during a copy pauses the import and keeps no part of 
   await expectAllIn(app, id, 3);
 });
 
+test('a database error stops the import without blaming a file, and Resume goes on', async () => {
+  const app = await startTestCore();
+  const { run } = app.ports.sql;
+  const broken = jest.spyOn(app.ports.sql, 'run').mockImplementation(async (text, params) => {
+    if (text.includes('cross join "photoFiles"')) throw new Error('disk I/O error');
+    return run(text, params);
+  });
+  const { id, ...job } = await importCard(app, writeCard(await series(2)));
+  expect(job).toMatchObject({ state: 'failed', done: 0 });
+  expect(app.errors.splice(0)).toHaveLength(1);
+
+  broken.mockRestore();
+  await app.core.imports.resume(id);
+  await expectAllIn(app, id, 2);
+});
+
 test('a file that takes the app down three times fails, and the import goes on', async () => {
   const card = writeCard(await series(3));
   let dataDir = scratchFolder();

@@ -36,21 +36,16 @@ export function ImportOutcome({ jobId }: { jobId: string }) {
 
   const trips = query.data?.trips ?? [];
   const only = trips.length === 1 ? trips[0]?.trip : null;
-  // Only the trip that was open can hold photos of other dates, and it is the latest.
-  const latest = trips.at(-1)?.trip;
+  const joined = trips.filter(({ trip }) => trip.endedBy !== 'import');
   const footer = (
     <Button
       testID="import.finish"
       size="main"
       label={t(only ? 'imports.openTrip' : 'common.done')}
-      onPress={() => (only ? openTrip(only.id) : navigation.goBack())}
+      // The import may have been opened from that trip, which must not then lie under itself.
+      onPress={() => (only ? navigation.popTo('Trip', { tripId: only.id }) : navigation.goBack())}
     />
   );
-
-  /** The import may have been opened from that trip, which must not then lie under itself. */
-  function openTrip(tripId: string) {
-    navigation.popTo('Trip', { tripId });
-  }
 
   return (
     <Screen testID="import.result" footer={footer}>
@@ -59,9 +54,11 @@ export function ImportOutcome({ jobId }: { jobId: string }) {
           result && (
             <>
               <ResultSummary result={result} />
-              {latest && (
+              {trips.length > 0 && (
                 <>
-                  <FileByDateOffer tripId={latest.id} />
+                  {joined.map(({ trip }) => (
+                    <FileByDateOffer key={trip.id} tripId={trip.id} />
+                  ))}
                   <SectionHeading title={t('imports.trips', { count: trips.length })} />
                   <RowCard>
                     {trips.map(({ trip, photos }) => (

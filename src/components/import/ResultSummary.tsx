@@ -7,6 +7,11 @@ import { Text } from '@/components/kit/Text';
 import { t } from '@/i18n/t';
 import type { ImportResult } from '@/types/import';
 
+const ROWS = [
+  ['added', 'duplicate'],
+  ['skipped', 'failed'],
+] as const;
+
 function headline({ added, joined }: ImportResult['files']): string {
   if (added > 0) return t('imports.added', { count: added });
   return joined > 0 ? t('imports.addedFiles', { count: joined }) : t('imports.addedNone');
@@ -39,21 +44,20 @@ export function ResultSummary({ result: { files, waiting } }: { result: ImportRe
           )}
         </View>
       </LeadCard>
-      <View className="flex-row gap-2">
-        {(['added', 'duplicate', 'skipped', 'failed'] as const).map((outcome) => (
-          <CountTile
-            key={outcome}
-            testID={`import.${outcome}`}
-            value={counts[outcome]}
-            label={t(`imports.count.${outcome}`)}
-          />
+      <View className="gap-2">
+        {ROWS.map((row) => (
+          <View key={row[0]} className="flex-row gap-2">
+            {row.map((outcome) => (
+              <CountTile
+                key={outcome}
+                testID={`import.${outcome}`}
+                value={counts[outcome]}
+                label={t(`imports.count.${outcome}`)}
+              />
+            ))}
+          </View>
         ))}
       </View>
-      {files.skipped > 0 && (
-        <Text variant="detail" tone="soft">
-          {t('imports.skippedHint')}
-        </Text>
-      )}
     </>
   );
 }

@@ -1,3 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import {
   act,
   configure,
@@ -111,6 +114,13 @@ test('the entry opens the app, which shows a shot from a camera and each of its 
     await waitFor(() => expect(screen.queryAllByTestId('loading')).toHaveLength(0));
     expect(screen.queryAllByTestId('error')).toHaveLength(0);
   }
+
+  const path = join(phone.card, 'IMG_0002.JPG');
+  writeFileSync(path, await sampleShot('tawny-owl', { width: 320 }));
+  phone.pickers.state.library = [{ path, album: 'Owls', creationTime: 0, mediaType: 'image' }];
+  const toAlbum = ['journal.import', 'import.library', 'library.albums', 'library.album'];
+  for (const step of ['tab.Journal', ...toAlbum, 'import.start']) await press(step);
+  await screen.findByText('1 photo added');
 
   // Android mounts the root anew on a process that its service kept alive.
   await screen.unmountAsync();
