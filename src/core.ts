@@ -8,6 +8,8 @@ import { createBurstService } from '@/culling/burstService';
 import { createMarkService } from '@/culling/markService';
 import { createNameService } from '@/culling/nameService';
 import { createViewerService } from '@/culling/viewerService';
+import { createDemoService } from '@/demo/demoService';
+import { createExportService } from '@/exports/exportService';
 import { createFieldService } from '@/field/fieldService';
 import { createFirstsService } from '@/firsts/firstsService';
 import { createNewsDesk } from '@/firsts/news';
@@ -25,7 +27,10 @@ import { createLockCard } from '@/pocket/lockCard';
 import type { CorePorts } from '@/ports/core';
 import { createRemovalService } from '@/removal/removalService';
 import { createSweeper } from '@/removal/sweeper';
+import { createReportService } from '@/report/reportService';
 import { openServiceContext } from '@/serviceContext';
+import { createUsageService } from '@/storage/usageService';
+import { createAcceptReview } from '@/taxa/acceptReview';
 import { createTaxaService } from '@/taxa/taxaService';
 import { createCameraClockService } from '@/trips/cameraClockService';
 import { createFiling } from '@/trips/filing';
@@ -51,6 +56,7 @@ export async function createCore(ports: CorePorts) {
   const locator = createLocator(context);
   const tracker = createTracker(context, lifeCycle, locator);
   const sweeper = createSweeper(context);
+  const demo = await createDemoService(context, sweeper);
   const announcer = createAnnouncer(context);
   const report = createNewsDesk(events, announcer.hear);
 
@@ -83,6 +89,9 @@ export async function createCore(ports: CorePorts) {
   intake.start();
   await imports.start();
 
+  const journal = createJournalService(context).api;
+  const firsts = createFirstsService(context).api;
+  const names = createNameService(context).api;
   const core = {
     subscribe: events.subscribe,
     clock: {
@@ -94,7 +103,10 @@ export async function createCore(ports: CorePorts) {
       update: (change: Partial<Settings>) => settings.update(change),
     },
     models: models.api,
-    taxa: taxa.api,
+    taxa: { ...taxa.api, acceptReview: createAcceptReview(context, { names, firsts }) },
+    storage: createUsageService(context, models.bytesOnPhone).api,
+    announcer: announcer.api,
+    demo: demo.api,
     camera: camera.api,
     lockedReceiving: createLockedReceiving(context).api,
     field: field.api,
@@ -105,13 +117,15 @@ export async function createCore(ports: CorePorts) {
     places: createPlaceService(context).api,
     photos: createPhotoService(context).api,
     imports: imports.api,
-    journal: createJournalService(context).api,
+    exports: createExportService(context).api,
+    journal,
+    report: createReportService(context, journal).api,
     analysis: createReanalysis(context).api,
-    firsts: createFirstsService(context).api,
+    firsts,
     viewer: createViewerService(context).api,
     bursts: createBurstService(context).api,
     marks: createMarkService(context).api,
-    names: createNameService(context).api,
+    names,
     removal: createRemovalService(context, sweeper).api,
   };
 

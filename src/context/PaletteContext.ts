@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 
-import { palettes, type Palette, type PaletteName } from '@/theme';
+import { mapColors, palettes, type Palette, type PaletteName } from '@/theme';
 
 import { requiredContext } from './requiredContext';
 
@@ -9,6 +9,10 @@ export const [PaletteContext, usePaletteName] = requiredContext<PaletteName>('Pa
 /** The colours in force here, for what takes no class name. */
 export function useColors(): Palette {
   return palettes[usePaletteName()];
+}
+
+export function useMapColors() {
+  return mapColors[usePaletteName() === 'day' ? 'day' : 'dawn'];
 }
 
 export function useSystemPalette(): 'day' | 'dawn' {

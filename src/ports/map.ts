@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import type { Position } from '@/types/geometry';
 
 /** `view` is drawn with the middle of its bottom edge on the position. */
-export type MapPin = Position & { id: string; view: ReactNode; onPress?(): void };
+export type MapPin = Position & {
+  id: string;
+  view: ReactNode;
+  /** What a screen reader says. */
+  label?: string;
+  onPress?(): void;
+};
 
 /** `zoom` is a web Mercator level for 256-point tiles, and may be fractional. */
 export type MapCamera = Position & { zoom: number };
@@ -25,4 +31,6 @@ export type NativeMapProps = {
   routeColor: string;
   pins: MapPin[];
   onPress?(position: Position): void;
+  /** Fingers do not move it. */
+  still?: boolean;
 };

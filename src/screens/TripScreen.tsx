@@ -5,6 +5,7 @@ import { IconButton } from '@/components/kit/IconButton';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { Segments } from '@/components/kit/Segments';
+import { ReportTab } from '@/components/report/ReportTab';
 import { BirdsTab } from '@/components/trip/BirdsTab';
 import { PhotosTab } from '@/components/trip/PhotosTab';
 import { TripMenu } from '@/components/trip/TripMenu';
@@ -16,7 +17,7 @@ import { tripTitle } from '@/i18n/tripTitle';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PhotoFilter } from '@/types/photoFilter';
 
-const TABS = ['birds', 'photos', 'coach'] as const;
+const TABS = ['birds', 'photos', 'report', 'coach'] as const;
 
 export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
   const { tripId, tab = 'birds' } = route.params;
@@ -68,6 +69,7 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
             <>
               {tab === 'birds' && <BirdsTab summary={summary} onShowPhotos={showPhotos} />}
               {tab === 'photos' && <PhotosTab summary={summary} />}
+              {tab === 'report' && <ReportTab trip={summary.trip} />}
               {tab === 'coach' && <CoachTab tripId={tripId} />}
             </>
           )

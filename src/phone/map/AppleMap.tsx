@@ -18,6 +18,7 @@ function Pin({ pin }: { pin: MapPin }) {
       coordinate={toLatLng(pin)}
       centerOffset={{ x: 0, y: -height / 2 }}
       onPress={() => pin.onPress?.()}
+      accessibilityLabel={pin.label}
       stopPropagation
     >
       <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{pin.view}</View>
@@ -46,6 +47,10 @@ function SizedMap({ width, camera, tileFolder, tileZoom, ...props }: Props & { w
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') props.onPress?.(toPosition(coordinate));
       }}
+      scrollEnabled={!props.still}
+      zoomEnabled={!props.still}
+      // The tiles are light, and so must the ground be where they run out.
+      userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}
     >

@@ -1,0 +1,28 @@
+export const card = {
+  title: 'Trip card',
+  share: 'Share',
+  failed: 'The card couldn’t be made. Please try again.',
+  photo: 'Photo',
+  chosen: 'On the card',
+  place: 'Place name (optional)',
+  placeHint: 'The card holds no map, coordinates or camera data.',
+  leftOut: {
+    one: '{count} species is left out until you confirm its name.',
+    other: '{count} species are left out until you confirm their names.',
+  },
+  smallCopy: 'The full photo is no longer on this phone, so the card uses a small copy.',
+  unreadable: 'This photo can’t be read. Choose another.',
+  emptyTitle: 'No certain birds yet',
+  empty:
+    'A card shows only birds whose names are sure or confirmed. Open a photo and set its name, or confirm a lifer.',
+  species: { one: 'species', other: 'species' },
+  photos: { one: 'photo', other: 'photos' },
+  duration: 'in the field',
+  bestScore: 'best score',
+  'first.lifer': { one: 'Lifer', other: '{count} lifers' },
+  'first.possibleLifer': { one: 'Possible lifer', other: '{count} possible lifers' },
+  'first.firstPhoto': { one: 'First photo', other: '{count} first photos' },
+  'first.yearFirst': { one: 'Year first', other: '{count} year firsts' },
+  more: '{names} +{count}',
+  credit: 'Photo: {author} · {licence}',
+} as const;
