@@ -9,7 +9,7 @@ import type { Box, Size } from '@/types/geometry';
 import { type Bitmap, decode, type Decoded } from './pixels/decode';
 import { NO_TURN, storedRegion, type Turn, turnSize } from './pixels/orientation';
 
-/** Small views of the whole frame all come from one copy this long, so it is read through once. */
+/** Views that need no more detail come from one copy this long, so a large frame is shrunk once. */
 const OVERVIEW_SIDE = 768;
 const JPEG_QUALITY = 88;
 
@@ -21,6 +21,11 @@ const ADOBE_RGB_TO_SRGB: Matrix3x3 = [
 ];
 
 const wholeOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, w: width, h: height });
+
+function scaleRegion({ x, y, w, h }: Box, scale: number): Box {
+  const at = (pixel: number) => Math.round(pixel * scale);
+  return { x: at(x), y: at(y), w: at(x + w) - at(x), h: at(y + h) - at(y) };
+}
 
 const edit = ({ data, info: { width, height, channels } }: Bitmap) =>
   sharp(data, { raw: { width, height, channels } });
@@ -43,28 +48,19 @@ function fromAdobeRgb(bitmap: Bitmap): Promise<Bitmap> {
 function createPicture(decoded: Decoded, files: FilesPort): Picture {
   const { turn, adobeRgb } = decoded;
   const stored = decoded.bitmap.info;
-  const upright = turnSize(stored, turn);
   const overviewScale = OVERVIEW_SIDE / Math.max(stored.width, stored.height);
-  const overviewSize = {
-    width: Math.ceil(stored.width * overviewScale),
-    height: Math.ceil(stored.height * overviewScale),
-  };
   let held: { full: Bitmap; overview?: Promise<Bitmap> } | null = { full: decoded.bitmap };
-
-  function suitsOverview(region: Box, size: Size): boolean {
-    const { width, height } = turnSize(size, turn);
-    const isWhole = region.w === upright.width && region.h === upright.height;
-    const fits = width <= overviewSize.width && height <= overviewSize.height;
-    return isWhole && fits && overviewScale < 0.25;
-  }
 
   async function view(region: Box, size: Size): Promise<Bitmap> {
     if (!held) throw new Error('The picture has been released.');
-    if (!suitsOverview(region, size)) {
-      return cut(held.full, storedRegion(region, stored, turn), size, turn);
-    }
-    held.overview ??= cut(held.full, wholeOf(stored), overviewSize, NO_TURN);
-    return cut(await held.overview, wholeOf(overviewSize), size, turn);
+    const inFull = storedRegion(region, stored, turn);
+    const inOverview = scaleRegion(inFull, overviewScale);
+    const { width, height } = turnSize(size, turn);
+    const overviewWillDo = overviewScale < 0.25 && inOverview.w >= width && inOverview.h >= height;
+    if (!overviewWillDo) return cut(held.full, inFull, size, turn);
+    const { w, h } = scaleRegion(wholeOf(stored), overviewScale);
+    held.overview ??= cut(held.full, wholeOf(stored), { width: w, height: h }, NO_TURN);
+    return cut(await held.overview, inOverview, size, turn);
   }
 
   async function srgbView(region: Box, size: Size): Promise<Bitmap> {
@@ -73,7 +69,7 @@ function createPicture(decoded: Decoded, files: FilesPort): Picture {
   }
 
   return {
-    ...upright,
+    ...turnSize(stored, turn),
     rgb: async (region, size) => new Uint8Array((await srgbView(region, size)).data),
     async saveJpeg(region, size, path) {
       const jpeg = edit(await srgbView(region, size)).jpeg({ quality: JPEG_QUALITY });
