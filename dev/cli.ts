@@ -1,9 +1,10 @@
 import { runCommand, UsageError } from './cli/command';
+import { exportVerb } from './cli/exportVerb';
 import { importVerb } from './cli/importVerb';
 import { listVerb } from './cli/listVerb';
 import { serveVerb } from './cli/serveVerb';
 
-const VERBS = [serveVerb, importVerb, listVerb];
+const VERBS = [serveVerb, importVerb, listVerb, exportVerb];
 
 const USAGE = `Usage: npm run -s cli -- VERB --data DIR [--pack DIR]
 

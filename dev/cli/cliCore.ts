@@ -1,7 +1,13 @@
-import { createCore, type RunningCore } from '@/core';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { claimDataFolder } from '../node/dataFolder';
+import { createCore, type RunningCore } from '@/core';
+import { openDatabase, type Db } from '@/db/database';
+import { findOldestUpload } from '@/db/uploads';
+
+import { claimDataFolder, DATABASE_NAME, tryClaimDataFolder } from '../node/dataFolder';
 import { createNodePorts, type NodePortsOptions } from '../node/ports';
+import { createNodeSql } from '../node/sql';
 
 /** Runs the core for as long as `work` takes. The phone stands at the assumed position, if any. */
 export async function withCore<Result>(
@@ -19,4 +25,18 @@ export async function withCore<Result>(
   } finally {
     await running.close();
   }
+}
+
+/** Reads the database itself, if there is one, and so can run beside a `serve` on the same folder. */
+export async function withLibrary(dataDir: string, read: (db: Db) => Promise<void>): Promise<void> {
+  const path = join(dataDir, DATABASE_NAME);
+  if (!existsSync(dataDir)) throw new Error(`There is no folder at ${dataDir}.`);
+  if (!existsSync(path)) return;
+
+  const { db, close } = await openDatabase(createNodeSql(path));
+  // A kill can leave uploads that were acknowledged and are not yet photos. The core files them.
+  if ((await findOldestUpload(db)) && tryClaimDataFolder(dataDir)) {
+    await withCore({ dataDir }, ({ idle }) => idle());
+  }
+  await read(db).finally(close);
 }

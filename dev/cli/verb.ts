@@ -17,12 +17,18 @@ export type Verb = {
 /** Every verb takes these. */
 export const FOLDER_OPTIONS = { data: { type: 'string' }, pack: { type: 'string' } } as const;
 
+/** The folder need not exist yet. */
+export function parseFolder(option: string, typed: string): string {
+  const path = userPath(typed);
+  if (statSync(path, { throwIfNoEntry: false })?.isDirectory() === false) {
+    throw new UsageError(`${option} needs a folder, and ${path} is a file.`);
+  }
+  return path;
+}
+
 export function parseFolders({ data, pack }: { data?: string; pack?: string }) {
   if (!data) throw new UsageError('Say where the photos are kept, with --data DIR.');
-  const dataDir = userPath(data);
-  if (statSync(dataDir, { throwIfNoEntry: false })?.isDirectory() === false) {
-    throw new UsageError(`--data needs a folder, and ${dataDir} is a file.`);
-  }
+  const dataDir = parseFolder('--data', data);
   return { dataDir, packDir: pack === undefined ? STARTER_PACK_DIR : userPath(pack) };
 }
 

@@ -16,6 +16,14 @@ export async function findTrip(db: Db, id: string): Promise<Trip | null> {
   return (await db.select().from(trips).where(eq(trips.id, id)).get()) ?? null;
 }
 
+/** Oldest first. */
+export async function listTrips(db: Db): Promise<Trip[]> {
+  return db
+    .select()
+    .from(trips)
+    .orderBy(trips.startedAt, sql`rowid`);
+}
+
 export type Span = { from: number; to: number };
 
 /** The trip's window reaches into the span in the placeholders `from` and `to`. */

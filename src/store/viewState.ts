@@ -5,3 +5,5 @@ export { journal } from './journalSlice';
 export { viewer } from './viewerSlice';
 export { offers } from './offersSlice';
 export { importOptions } from './importSlice';
+export { exportOptions } from './exportSlice';
+export { lifeList } from './lifeListSlice';

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import { compareCameraFiles } from './cameraFiles';
+import { exportFormats } from './exportFormats';
 import { boxes, falseAlarms, frames } from './finding';
 import { confidence, species } from './naming';
 import { cover, flight } from './poses';
@@ -37,4 +38,5 @@ export const SECTIONS = new Map<string, Section>([
   ['catchlight', catchlight],
   ['bursts', bursts],
   ['camera-files', cameraFiles],
+  ['exports', exportFormats],
 ]);

@@ -1,4 +1,4 @@
-/** These tests need curl, Python, ExifTool and xmllint, so `npm test` leaves them out. */
+/** These tests need curl, Python, ExifTool, xmllint and unzip, so `npm test` leaves them out. */
 module.exports = {
   ...require('../support/jestInNode'),
   rootDir: '../..',

@@ -19,7 +19,7 @@ export type RowProps = {
 };
 
 type Props = RowProps &
-  Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
+  Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-disabled' | 'aria-expanded'> & {
     /** A short reading at the right. */
     value?: string;
     tone?: Role;

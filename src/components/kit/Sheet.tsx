@@ -13,6 +13,8 @@ import { Text } from './Text';
 type Props = {
   open: boolean;
   onClose(): void;
+  /** Adds a way back to the sheet that this one came from. */
+  onBack?(): void;
   title: string;
   children: ReactNode;
   /** Stays in view under the scrolling content. */
@@ -22,7 +24,7 @@ type Props = {
   testID?: string;
 };
 
-export function Sheet({ open, onClose, title, children, footer, fill, testID }: Props) {
+export function Sheet({ open, onClose, onBack, title, children, footer, fill, testID }: Props) {
   const insets = useSafeAreaInsets();
   if (!open) return null;
   return (
@@ -40,6 +42,15 @@ export function Sheet({ open, onClose, title, children, footer, fill, testID }: 
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center gap-2 py-2 pl-4 pr-1">
+            {onBack && (
+              <IconButton
+                testID="sheet.back"
+                icon="chevron-left"
+                label={t('common.back')}
+                onPress={onBack}
+                className="-ml-3 -mr-2"
+              />
+            )}
             <Text role="heading" variant="section" className="flex-1">
               {title}
             </Text>

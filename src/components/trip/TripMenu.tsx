@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ExportSheet } from '@/components/export/ExportSheet';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
@@ -18,7 +19,7 @@ import { RenameTripDialog } from './RenameTripDialog';
 /** Mounted from the tap that opens it until whatever was chosen in it is over. */
 export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose(): void }) {
   const { trip } = summary;
-  const [step, setStep] = useState<'menu' | 'rename' | 'merge' | 'clock'>('menu');
+  const [step, setStep] = useState<'menu' | 'export' | 'rename' | 'merge' | 'clock'>('menu');
   const { end } = useTripControls();
   const pickBest = usePickBest();
   const scoreAgain = useScoreAgain(summary);
@@ -29,6 +30,7 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
     act();
   };
 
+  if (step === 'export') return <ExportSheet summary={summary} onClose={onClose} />;
   if (step === 'rename') return <RenameTripDialog trip={trip} onClose={onClose} />;
   if (step === 'merge') return <MergeTripsSheet trip={trip} onClose={onClose} />;
   if (step === 'clock') return <CameraClockSheet tripId={trip.id} onClose={onClose} />;
@@ -53,6 +55,13 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
             onPress={closeAnd(() => pickBest.run({ tripId: trip.id }))}
           />
         )}
+        <ListRow
+          testID="tripMenu.export"
+          icon="file-export"
+          label={t('exporting.title')}
+          detail={t('exporting.menuDetail')}
+          onPress={() => setStep('export')}
+        />
         <ListRow
           testID="tripMenu.rename"
           icon="pen"

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { DemoNote } from '@/components/demo/DemoNote';
+import { ExportButton } from '@/components/export/ExportButton';
 import { TripPills } from '@/components/journal/TripPills';
 import { tripWhen } from '@/components/journal/tripWords';
 import { Button } from '@/components/kit/Button';
@@ -42,17 +44,22 @@ export function TripOverview({ summary, onShowPhotos }: Props) {
           />
         </View>
       )}
-      {trip.state !== 'ended' && (
-        <Button
-          testID="trip.end"
-          variant="outlined"
-          icon="stop"
-          label={t('field.endTrip')}
-          busy={end.busy}
-          onPress={end.run}
-        />
-      )}
+      <View className="flex-row gap-2">
+        {trip.state !== 'ended' && (
+          <Button
+            testID="trip.end"
+            variant="outlined"
+            icon="stop"
+            label={t('field.endTrip')}
+            busy={end.busy}
+            onPress={end.run}
+            className="flex-1"
+          />
+        )}
+        {photos > 0 && <ExportButton summary={summary} className="flex-1" />}
+      </View>
       <TripOffers trip={trip} />
+      {trip.isDemo && <DemoNote tripId={trip.id} />}
     </View>
   );
 }
