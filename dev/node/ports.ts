@@ -5,6 +5,7 @@ import type { Endpoint } from '@/ports/sockets';
 import type { Position } from '@/types/geometry';
 
 import { createStandIns, type StandInOptions, type StandIns } from '../standIns/standIns';
+import { createNodeAssets } from './assets';
 import { DATABASE_NAME } from './dataFolder';
 import { createNodeFiles } from './files';
 import { createNodeInference } from './inference';
@@ -41,6 +42,7 @@ export function createNodePorts(options: NodePortsOptions): {
   const ports: CorePorts = {
     sql: createNodeSql(files.nativePath(DATABASE_NAME)),
     files,
+    assets: createNodeAssets(files),
     sockets: createNodeSockets(files),
     pixels: createNodePixels(files),
     inference: createNodeInference({ threads: options.threads }),

@@ -8,7 +8,7 @@ const LICENCE_PAGES = {
   'CC BY-SA 3.0': 'https://creativecommons.org/licenses/by-sa/3.0/',
   'CC BY-SA 4.0': 'https://creativecommons.org/licenses/by-sa/4.0/',
   'ODbL 1.0': 'https://opendatacommons.org/licenses/odbl/1-0/',
-  'OFL 1.1': 'https://spdx.org/licenses/OFL-1.1.html',
+  'SIL OFL 1.1': 'https://spdx.org/licenses/OFL-1.1.html',
   'Apache 2.0': 'https://spdx.org/licenses/Apache-2.0.html',
   'MPL 2.0': 'https://spdx.org/licenses/MPL-2.0.html',
   'BSD 2-Clause': 'https://spdx.org/licenses/BSD-2-Clause.html',
@@ -51,7 +51,7 @@ export const MAP_CREDITS: Credit[] = [
     title: 'Time zones',
     by: '© OpenStreetMap contributors',
     licence: 'ODbL 1.0',
-    note: 'Zone borders from timezone-boundary-builder, as simplified by tz-lookup.',
+    note: 'Zone borders from timezone-boundary-builder, as simplified by tz-lookup (CC0).',
     url: 'https://github.com/evansiroky/timezone-boundary-builder',
   },
 ];

@@ -1,5 +1,5 @@
 import { toPixels } from '@/analysis/onnx/regions';
-import { findPhoto } from '@/db/photos';
+import { findPhoto, listWithPicture } from '@/db/photos';
 import { saveShrunk } from '@/photos/thumbnails';
 import { CLOSE_UP_SIDE } from '@/rules/zoom';
 import type { ServiceContext } from '@/serviceContext';
@@ -11,18 +11,21 @@ import { createSerial } from '@/utils/serial';
 export const CLOSE_UPS_FOLDER = 'closeUps';
 export const MOST_CLOSE_UPS = 48;
 
+type CloseUp = { photoId: string; path: string };
+
 /**
  * Cuts parts of photos out at their own resolution, since an image view shrinks a large picture as
  * it decodes it. They are cut one at a time, because a decoded frame can take 180 MB.
  */
-export function createCloseUps({ ports, db, onClose }: ServiceContext) {
+export function createCloseUps({ ports, db, events, onClose }: ServiceContext) {
   const { files, pixels, random } = ports;
   const inTurn = createSerial();
   /** The least recently used comes first. */
-  const kept = new Map<string, string>();
+  const kept = new Map<string, CloseUp>();
 
   inTurn(() => files.remove(CLOSE_UPS_FOLDER)).catch(ports.onError);
   onClose(() => inTurn(async () => {}));
+  onClose(events.onChanged(['storage'], () => void inTurn(dropOrphans).catch(ports.onError)));
 
   async function cut(picturePath: string, region: Box): Promise<string | null> {
     const picture = await pixels.open(picturePath).catch(() => null);
@@ -33,13 +36,27 @@ export function createCloseUps({ ports, db, onClose }: ServiceContext) {
     );
   }
 
-  async function keep(key: string, path: string): Promise<void> {
-    kept.delete(key);
-    kept.set(key, path);
-    for (const [oldKey, oldPath] of [...kept].slice(0, -MOST_CLOSE_UPS)) {
-      kept.delete(oldKey);
-      await files.remove(oldPath);
+  async function drop(entries: [string, CloseUp][]): Promise<void> {
+    for (const [key, { path }] of entries) {
+      kept.delete(key);
+      await files.remove(path);
     }
+  }
+
+  async function keep(key: string, closeUp: CloseUp): Promise<void> {
+    kept.delete(key);
+    kept.set(key, closeUp);
+    await drop([...kept].slice(0, -MOST_CLOSE_UPS));
+  }
+
+  /** No part of a deleted photo stays behind. */
+  async function dropOrphans(): Promise<void> {
+    if (kept.size === 0) return;
+    const left = await listWithPicture(
+      db,
+      [...kept.values()].map(({ photoId }) => photoId),
+    );
+    await drop([...kept].filter(([, { photoId }]) => !left.includes(photoId)));
   }
 
   /** Null when the photo has no picture that can be read. */
@@ -48,8 +65,8 @@ export function createCloseUps({ ports, db, onClose }: ServiceContext) {
       const photo = await findPhoto(db, photoId);
       if (!photo?.picturePath) return null;
       const key = JSON.stringify([photo.picturePath, region]);
-      const path = kept.get(key) ?? (await cut(photo.picturePath, region));
-      if (path) await keep(key, path);
+      const path = kept.get(key)?.path ?? (await cut(photo.picturePath, region));
+      if (path) await keep(key, { photoId, path });
       return path;
     });
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { among, built } from './queryTools';
@@ -31,6 +31,15 @@ export async function listPhotoIds(db: Db): Promise<string[]> {
     .select({ id: photos.id })
     .from(photos)
     .orderBy(...captureOrder);
+  return rows.map((row) => row.id);
+}
+
+/** Those of the photos that still exist and have their picture. */
+export async function listWithPicture(db: Db, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(among(photos.id, ids), isNotNull(photos.picturePath)));
   return rows.map((row) => row.id);
 }
 

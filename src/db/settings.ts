@@ -30,3 +30,9 @@ export async function writeInstallFact(db: Db, key: string, value: string): Prom
     .values({ key, value })
     .onConflictDoUpdate({ target: installFacts.key, set: overwrite });
 }
+
+/** Reads a fact and forgets it. */
+export async function takeInstallFact(db: Db, key: string): Promise<string | null> {
+  const [row] = await db.delete(installFacts).where(eq(installFacts.key, key)).returning();
+  return row?.value ?? null;
+}

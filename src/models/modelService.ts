@@ -76,6 +76,14 @@ export async function createModelService(context: ServiceContext) {
     await proceed();
   }
 
+  const giveUp = (clear: () => Promise<void>) =>
+    inTurn(async () => {
+      await stop();
+      await settings.update({ modelsWanted: false });
+      await clear();
+      enter(null);
+    });
+
   function status(): ModelStatus {
     const pack = store.installed()?.manifest;
     const installed = pack
@@ -122,14 +130,10 @@ export async function createModelService(context: ServiceContext) {
         const nothingToResume = !phase || (store.installed() && !store.incoming());
         enter(nothingToResume ? null : { state: 'paused' });
       }),
+    /** Gives up a download and what has come of it. The pack in use stays. */
+    cancel: () => giveUp(store.dropIncoming),
     /** Deletes the models and any unfinished download. */
-    remove: () =>
-      inTurn(async () => {
-        await stop();
-        await settings.update({ modelsWanted: false });
-        await store.clear();
-        enter(null);
-      }),
+    remove: () => giveUp(store.clear),
   };
 
   /** The pack in use, and what has come of another. */

@@ -67,6 +67,7 @@ export async function openPackStore({ ports, db, settings }: ServiceContext) {
       return incoming;
     },
     install: (pack: InstalledPack) => save({ installed: pack, incoming: null }),
+    dropIncoming: () => save({ ...packs, incoming: null }),
     clear: () => save({ installed: null, incoming: null }),
   };
 }

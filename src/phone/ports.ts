@@ -3,6 +3,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import type { CorePorts } from '@/ports/core';
 
+import { phoneAssets } from './assets';
 import { phoneClock } from './clock';
 import { createPhoneFacts } from './facts';
 import { phoneFiles } from './files';
@@ -23,6 +24,7 @@ export async function openPhonePorts(): Promise<CorePorts> {
   return {
     sql: await openPhoneSql(phoneFiles.nativePath('')),
     files: phoneFiles,
+    assets: phoneAssets,
     sockets: createPhoneSockets(phoneFiles),
     pixels: createPhonePixels(phoneFiles, inference),
     inference,

@@ -86,10 +86,7 @@ export async function createIntake(context: ServiceContext, filing: Filing, swee
     const { source, modifiedAt = inspected.modifiedAt } = arrival;
     const file = { ...inspected, modifiedAt };
 
-    const match: Match =
-      source === 'demo'
-        ? { kind: 'new', md5: null }
-        : await matchFile(db, files, file, source === 'ftp');
+    const match = await matchFile(db, files, file, source === 'ftp');
     if (match.kind === 'duplicate') {
       const tripId = (await findPhoto(db, match.photoId))?.tripId ?? null;
       return settleUnstored(arrival, { ...match, tripId });

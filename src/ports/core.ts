@@ -2,6 +2,7 @@ import type { Analyzer } from '@/analysis/analyzer';
 import type { InstalledPack } from '@/models/manifest';
 import type { Position } from '@/types/geometry';
 
+import type { AssetsPort } from './assets';
 import type { FilesPort } from './files';
 import type { InferencePort } from './inference';
 import type {
@@ -21,6 +22,7 @@ import type { SqlPort } from './sql';
 export type CorePorts = {
   sql: SqlPort;
   files: FilesPort;
+  assets: AssetsPort;
   sockets: SocketsPort;
   pixels: PixelsPort;
   inference: InferencePort;

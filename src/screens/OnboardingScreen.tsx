@@ -1,45 +1,57 @@
 import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
 
+import { DemoButton } from '@/components/demo/DemoButton';
 import { Button } from '@/components/kit/Button';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { DownloadButton } from '@/components/onboarding/DownloadButton';
 import { DownloadCard } from '@/components/onboarding/DownloadCard';
 import { Welcome } from '@/components/onboarding/Welcome';
+import { useLeaveOnboarding } from '@/hooks/useLeaveOnboarding';
 import { useModelStatus } from '@/hooks/useModelStatus';
-import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n/t';
 import type { ModelStatus } from '@/models/modelStatus';
 
 /** Long enough to see the ring close before Field opens. */
 const FINISHED_PAUSE_MS = 1500;
 
-function Choices({ status, onLeave }: { status: ModelStatus; onLeave(): void }) {
-  if (status.state === 'ready' || status.state === 'unsupported') {
-    return (
-      <Button
-        testID="onboarding.continue"
-        size="main"
-        label={t('onboarding.continue')}
-        onPress={onLeave}
-      />
-    );
-  }
+function Choices({ status }: { status: ModelStatus }) {
+  const { leave, leaveForTrip } = useLeaveOnboarding();
+  const nothingToFetch = status.state === 'ready' || status.state === 'unsupported';
   const later =
     status.state === 'downloading' ? 'onboarding.continueMeanwhile' : 'onboarding.later';
   return (
     <>
       <DownloadButton status={status} />
-      <Button testID="onboarding.later" variant="text" label={t(later)} onPress={onLeave} />
+      {nothingToFetch && (
+        <Button
+          testID="onboarding.continue"
+          size="main"
+          label={t('onboarding.continue')}
+          onPress={leave}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <DemoButton className="grow" show={leaveForTrip} />
+        {!nothingToFetch && (
+          <Button
+            testID="onboarding.later"
+            variant="text"
+            className="w-1/2 shrink"
+            label={t(later)}
+            onPress={leave}
+          />
+        )}
+      </View>
     </>
   );
 }
 
 export function OnboardingScreen() {
-  const { update } = useSettings();
+  const { leave } = useLeaveOnboarding();
   const models = useModelStatus();
   const ready = models.data?.state === 'ready';
-  const leave = () => update({ onboarded: true });
   const onFinished = useEffectEvent(leave);
 
   useEffect(() => {
@@ -52,7 +64,7 @@ export function OnboardingScreen() {
     <Screen
       headerless
       testID="onboarding.screen"
-      footer={models.data && <Choices status={models.data} onLeave={leave} />}
+      footer={models.data && <Choices status={models.data} />}
     >
       <Loaded query={models}>
         {(status) => (

@@ -2,6 +2,7 @@ import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { AnnouncementSettings } from '@/components/settings/AnnouncementSettings';
+import { DemoSettings } from '@/components/settings/DemoSettings';
 import { LocationSettings } from '@/components/settings/LocationSettings';
 import { ModelSettings } from '@/components/settings/ModelSettings';
 import { SettingsCard } from '@/components/settings/SettingsCard';
@@ -22,9 +23,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             {models.state !== 'unsupported' && <AnnouncementSettings />}
             <LocationSettings />
             <StandbySettings />
+            <SettingsCard title={t('settings.camera')}>
+              <ListRow
+                testID="settings.camera"
+                icon="camera"
+                label={t('camera.title')}
+                detail={t('settings.cameraDetail')}
+                onPress={() => navigation.navigate('CameraSetup')}
+              />
+            </SettingsCard>
             <StorageSettings />
             <ModelSettings status={models} />
             <TaxaSettings />
+            <DemoSettings />
             <SettingsCard title={t('about.title')}>
               <ListRow
                 testID="settings.about"

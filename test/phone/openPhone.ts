@@ -1,4 +1,5 @@
 import { afterTest } from '../support/cleanups';
+import { installReleaseAssets } from './doubles/assets';
 import { installPhone, type Phone, type PhoneOptions } from './doubles/phone';
 import type { Platform } from './doubles/system';
 
@@ -13,7 +14,8 @@ type Options = PhoneOptions & {
 export async function openPhone(platform: Platform, options: Options = {}) {
   jest.resetModules();
   const phone = installPhone(platform, options);
-  jest.doMock('expo-modules-core', () => ({}));
+  installReleaseAssets(phone);
+  jest.doMock('expo-modules-core', () => ({ Platform: { OS: platform } }));
   jest.doMock('react-native', () => ({
     Platform: { OS: platform },
     AppState: phone.AppState,

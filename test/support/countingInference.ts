@@ -7,6 +7,7 @@ import { createNodeInference } from '../../dev/node/inference';
 /** Real inference that counts the runs of each model file. */
 export function createCountingInference() {
   const runs: string[] = [];
+  const open = new Set<object>();
   const inference: InferencePort = {
     async load() {
       const runtime = await createNodeInference({ threads: 2 }).load();
@@ -17,6 +18,9 @@ export function createCountingInference() {
           runs.push(basename(path, '.onnx'));
           return run(feeds);
         };
+        const release = session.release.bind(session);
+        session.release = () => release().finally(() => open.delete(session));
+        open.add(session);
         return session;
       }
       return { ...runtime, openSession };
@@ -25,6 +29,7 @@ export function createCountingInference() {
   return {
     inference,
     timesRun: (name: string) => runs.filter((run) => run === name).length,
+    openSessions: () => open.size,
     forgetRuns: () => void runs.splice(0),
   };
 }

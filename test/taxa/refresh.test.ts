@@ -1,54 +1,11 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { foldName } from '@/taxa/foldName';
-import {
-  EDITION_NAME,
-  LIST_NAME,
-  MAX_LIST_BYTES,
-  type TaxonList,
-  type TaxonRow,
-} from '@/taxa/taxonList';
+import { EDITION_NAME, MAX_LIST_BYTES, type TaxonList } from '@/taxa/taxonList';
 
 import bundled from '../../assets/taxa/taxa-edition.json';
-import { hostPack, md5 } from '../models/support/hostedPack';
-import { scratchFolder } from '../support/cleanups';
-import { KINGFISHER, MALLARD, NUTHATCH } from '../support/species';
+import { hostPack } from '../models/support/hostedPack';
+import { KINGFISHER, NUTHATCH } from '../support/species';
 import { relaunch, startTestCore } from '../support/testCore';
-import { BUNDLED, idOf, openTaxa, rowOf } from './support/openTaxa';
-
-const BLACK_DUCK = idOf('Anas rubripes');
-
-function like(name: string, id: number, scientific: string, english: string, subspecies = '') {
-  const change = { 0: id, 3: scientific, 4: english, 5: foldName(english), 11: subspecies };
-  return Object.assign<TaxonRow, object>([...rowOf(name)], change);
-}
-
-/** Renames the kingfisher, splits the nuthatch, lumps two ducks and drops the Dodo. */
-function nextYearsList(): TaxonList {
-  const gone = [KINGFISHER, NUTHATCH, MALLARD, BLACK_DUCK, idOf('Raphus cucullatus')];
-  const stays = (row: [number, ...unknown[]]) => !gone.includes(row[0]);
-  return {
-    ...BUNDLED,
-    aliases: BUNDLED.aliases.filter(stays),
-    ebirdForms: BUNDLED.ebirdForms.filter(stays),
-    taxa: [
-      ...BUNDLED.taxa.filter(stays),
-      like('Alcedo atthis', KINGFISHER, 'Alcedo atthis', 'River Kingfisher'),
-      like('Sitta europaea', 101, 'Sitta europaea', 'Northern Nuthatch'),
-      like('Sitta europaea', 102, 'Sitta caesia', 'Western Nuthatch'),
-      like('Anas platyrhynchos', 103, 'Anas platyrhynchos', 'Mallard', 'rubripes'),
-    ],
-  };
-}
-
-async function hostList(text: string, bytes = Buffer.byteLength(text)) {
-  const folder = scratchFolder();
-  const edition = { revision: bundled.revision + 1, title: 'Next', bytes, md5: md5(text) };
-  writeFileSync(join(folder, LIST_NAME), text);
-  writeFileSync(join(folder, EDITION_NAME), JSON.stringify(edition));
-  return hostPack(folder);
-}
+import { BLACK_DUCK, hostList, nextYearsList } from './support/nextYear';
+import { openTaxa, rowOf } from './support/openTaxa';
 
 test('a list that is current is not downloaded', async () => {
   const host = await hostPack();
@@ -96,6 +53,30 @@ test('a newer list renames in place, changes no record, and offers splits and lu
     reviews: [split],
   });
   expect(await app.core.taxa.refresh()).toEqual({ outcome: 'upToDate' });
+});
+
+test('following a split keeps the lifer and its cover, spares the demo and dismissed birds, and can be undone', async () => {
+  const host = await hostList(JSON.stringify(nextYearsList()));
+  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  const demo = await core.demo.load();
+  await shoot({ birds: [{ taxonId: NUTHATCH }, { taxonId: BLACK_DUCK }] });
+  const cover = await shoot({ birds: [{ taxonId: NUTHATCH, sharpness: 0.6 }] });
+  await core.firsts.confirm(NUTHATCH);
+  await core.firsts.setCover(NUTHATCH, cover.id);
+  await core.firsts.dismiss(BLACK_DUCK);
+  const lifer = await core.firsts.entry(NUTHATCH);
+  const underReview = async () => (await core.taxa.status()).reviews.map(({ taxon }) => taxon.id);
+  await core.taxa.refresh();
+  expect(await underReview()).toEqual([NUTHATCH]);
+
+  const way = await core.taxa.acceptReview(NUTHATCH, 102);
+  expect(await core.firsts.entry(102)).toEqual({ ...lifer, taxonId: 102 });
+  expect([await core.firsts.entry(NUTHATCH), await underReview()]).toEqual([null, []]);
+  expect(await core.journal.photoIds({ tripId: demo.id, taxonId: 102 })).toEqual([]);
+
+  await core.names.undo(way);
+  expect(await core.firsts.entry(NUTHATCH)).toEqual(lifer);
+  expect([await core.firsts.entry(102), await underReview()]).toEqual([null, [NUTHATCH]]);
 });
 
 test('models still find a retired species, and a newer app brings its own list', async () => {

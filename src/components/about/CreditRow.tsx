@@ -28,13 +28,16 @@ function LinkButton({ kind, url }: { kind: 'source' | 'licence'; url: string }) 
 /** A work with its author and licence. It opens to show the changes made and the links. */
 export function CreditRow({ credit: { title, by, licence, note, url } }: { credit: Credit }) {
   const [open, setOpen] = useState(false);
-  const licenceUrl = licenceIn(licence)?.url;
+  const known = licenceIn(licence);
+  const unbroken = known
+    ? licence?.replace(known.name, known.name.replaceAll(' ', '\u00a0'))
+    : licence;
   return (
     <>
       <ListRow
         testID="credit.row"
         label={title}
-        detail={joinFacts(by, licence)}
+        detail={joinFacts(by, unbroken)}
         aria-expanded={open}
         right={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="hint" />}
         onPress={() => setOpen(!open)}
@@ -47,7 +50,7 @@ export function CreditRow({ credit: { title, by, licence, note, url } }: { credi
             </Text>
           )}
           {!!url && <LinkButton kind="source" url={url} />}
-          {!!licenceUrl && <LinkButton kind="licence" url={licenceUrl} />}
+          {known && <LinkButton kind="licence" url={known.url} />}
         </View>
       )}
     </>

@@ -1,3 +1,4 @@
+import { DemoButton } from '@/components/demo/DemoButton';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Screen';
@@ -37,6 +38,7 @@ export function EmptyJournal() {
           label={t('journal.importPhotos')}
           onPress={() => navigation.navigate('Import')}
         />
+        <DemoButton />
       </EmptyState>
     </Page>
   );

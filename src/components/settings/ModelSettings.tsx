@@ -13,12 +13,12 @@ import { Section } from './SettingsCard';
 import { useModelUpkeep } from './useModelUpkeep';
 
 export function ModelSettings({ status }: { status: ModelStatus }) {
-  const { redownload, remove, outcome } = useModelUpkeep();
+  const { redownload, cancel, remove, outcome } = useModelUpkeep();
   const { installed, doneBytes } = status;
   const ready = status.state === 'ready';
 
   return (
-    <Section testID="settings.models" title={t('models.title')}>
+    <Section testID="settings.models" title={t('settings.models')}>
       {installed && (
         <RowCard>
           <ListRow
@@ -47,6 +47,14 @@ export function ModelSettings({ status }: { status: ModelStatus }) {
       {!!outcome && <Note testID="settings.modelOutcome" tone="success" message={outcome} />}
       {!ready && <DownloadCard status={status} />}
       <DownloadButton status={status} size="regular" />
+      {installed && !ready && status.state !== 'unsupported' && (
+        <Button
+          testID="settings.keepModels"
+          variant="text"
+          label={t('settings.keepModels')}
+          onPress={cancel.run}
+        />
+      )}
       {(!!installed || doneBytes > 0) && (
         <Button
           testID="settings.deleteModels"

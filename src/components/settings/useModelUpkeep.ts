@@ -25,6 +25,11 @@ export function useModelUpkeep() {
     setCheckedVersion(version);
   });
 
+  const cancel = useAction(() => {
+    setCheckedVersion(undefined);
+    return core.models.cancel();
+  });
+
   const remove = useAction(async () => {
     const size = formatBytes((await core.storage.usage()).bytes.models);
     const agreed = await confirm({
@@ -44,5 +49,5 @@ export function useModelUpkeep() {
       ? t(version === checkedVersion ? 'settings.modelsCurrent' : 'settings.modelsUpdated')
       : null;
 
-  return { redownload, remove, outcome };
+  return { redownload, cancel, remove, outcome };
 }

@@ -63,7 +63,7 @@ export function BirdGroupCard({ group, onPress, onMenu }: Props) {
           </View>
           <Standing group={group} />
         </View>
-        <View className="-ml-2 min-w-14 items-center">
+        <View className="-ml-2 min-w-14 items-center px-2">
           <Score testID="birds.score" score={best.bird.score} />
         </View>
       </Touchable>

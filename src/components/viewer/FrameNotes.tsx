@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DemoCredit } from '@/components/demo/DemoCredit';
 import { RetryPhoto } from '@/components/field/RetryPhoto';
 import { Text } from '@/components/kit/Text';
 import { passThrough } from '@/components/stage/passThrough';
@@ -56,6 +57,7 @@ export function FrameNotes({ photo, bird }: { photo: Photo; bird: Detection | nu
         <FrameNote testID="viewer.cleanedUp" detail={t('viewer.cleanedUp')} />
       )}
       {soft && <FrameNote testID="viewer.whySoft" tone="warning" {...soft} />}
+      <DemoCredit photo={photo} />
     </>
   );
 }

@@ -24,11 +24,15 @@ export const settings = {
 
   trips: 'Quiet trips',
   standby: 'Stand-by',
-  standbyDetail: 'A late photo resumes a quiet trip',
+  standbyDetail: 'A late photo resumes the trip',
   standbyMinutes: 'Minutes',
   standbyOn: 'After an hour with no photo, a trip stands by. It ends {wait} later.',
   standbyOff: 'After an hour with no photo, a trip ends.',
 
+  camera: 'Camera',
+  cameraDetail: 'Steps, login and a connection test',
+
+  models: 'Models',
   modelVersion: 'Version {version}',
   modelsReady: 'Ready',
   redownload: 'Download again',
@@ -36,6 +40,7 @@ export const settings = {
   modelsCurrent: 'Your models are up to date, and every file is whole.',
   modelsUpdated:
     'The models are updated. Earlier photos keep their scores until you choose Score again in a trip’s menu.',
+  keepModels: 'Keep the models I have',
   deleteModels: 'Delete models',
   deleteDownload: 'Delete the partial download',
   deleteModelsTitle: 'Delete the bird models?',

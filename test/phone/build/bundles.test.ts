@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { bundledPictures } from '../../../assets/demo/bundledPictures';
 import { scratchFolder } from '../../support/cleanups';
 import { runExpo } from './expoCli';
 
@@ -45,7 +46,8 @@ test('both bundles hold the phone adapters, and nothing from dev/ or test/', asy
   const assets: { httpServerLocation: string }[] = Object.values(
     readJson(join(folder, 'assetmap.json')),
   );
-  expect(assets.length).toBeGreaterThan(0);
+  const demo = assets.filter((asset) => asset.httpServerLocation.endsWith('/demo/pictures'));
+  expect(demo).toHaveLength(Object.keys(bundledPictures).length);
   for (const { httpServerLocation } of assets) {
     expect(httpServerLocation).toMatch(/^\/assets\/(assets|node_modules)\//);
   }

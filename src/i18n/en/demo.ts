@@ -1,0 +1,28 @@
+export const demo = {
+  title: 'Demo',
+  tripTitle: 'Demo morning',
+  try: 'Try the demo',
+  open: 'Open the demo',
+  pitch: 'A sample morning at a marsh. It needs no camera or download.',
+  loadFailed: 'The demo couldn’t be loaded. Check that your phone has free space, then try again.',
+  remove: 'Remove the demo',
+  removeTitle: 'Remove the demo?',
+  removeMessage:
+    'Your own trips and life list stay as they are. You can load the demo again from Settings.',
+  removed: 'Demo removed',
+  noteTitle: 'Real photos, a staged morning',
+  note: 'Times, route and soft frames are made up. See what to try, and the credits.',
+  sheetTitle: 'About this demo',
+  staged:
+    'The photos are real, and the species come from their credits. The times, route, camera settings, focus points, bursts and soft frames are staged. Pinfeather’s models measured every bird. None of it joins your life list.',
+  things: 'Things to try',
+  'thing.compare': 'Compare a burst',
+  'thing.compare.detail': 'Find the sharpest frame and pick it',
+  'thing.soft': 'See why a frame is soft',
+  'thing.soft.detail': 'Then turn on X-Ray and Focus',
+  'thing.coach': 'Ask the Coach',
+  'thing.coach.detail': 'What cost the most keepers',
+  'thing.report': 'Follow the route',
+  'thing.report.detail': 'A map, lifers and a trip card',
+  photographers: 'Photographers',
+} as const;
