@@ -5,7 +5,7 @@ import { createWorker, type Worker } from '@/utils/worker';
 /** Removing a file holds up a phone's JavaScript, so screens get a turn between batches. */
 const FILES_AT_A_TIME = 64;
 
-export type Sweeper = Pick<Worker, 'wake' | 'idle'>;
+export type Sweeper = Pick<Worker, 'wake' | 'idle' | 'hold'>;
 
 /** Removes the files that were discarded, in this run or in one that was killed. */
 export function createSweeper({ ports, db, events, onClose }: ServiceContext): Sweeper {

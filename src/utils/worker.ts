@@ -3,6 +3,8 @@ export type Worker = {
   wake(): void;
   /** Resolves when no work is left. */
   idle(): Promise<void>;
+  /** Runs `work` once the present step has ended, and takes no other step until it is done. */
+  hold<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Lets the present step end and takes no other. */
   stop(): Promise<void>;
 };
@@ -15,9 +17,10 @@ export function createWorker(
   let running: Promise<void> | null = null;
   let woken = false;
   let stopped = false;
+  let holds = 0;
 
   async function run(): Promise<void> {
-    while (woken && !stopped) {
+    while (woken && !stopped && holds === 0) {
       woken = false;
       const worked = await step().catch(onError);
       if (worked === true) woken = true;
@@ -29,13 +32,25 @@ export function createWorker(
     while (running) await running;
   }
 
+  function wake(): void {
+    if (stopped) return;
+    woken = true;
+    running ??= Promise.resolve().then(run);
+  }
+
   return {
-    wake() {
-      if (stopped) return;
-      woken = true;
-      running ??= Promise.resolve().then(run);
-    },
+    wake,
     idle,
+    async hold(work) {
+      holds += 1;
+      try {
+        await idle();
+        return await work();
+      } finally {
+        holds -= 1;
+        wake();
+      }
+    },
     stop() {
       stopped = true;
       return idle();
