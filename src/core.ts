@@ -15,6 +15,8 @@ import { createFirstsService } from '@/firsts/firstsService';
 import { createNewsDesk } from '@/firsts/news';
 import { createImportService } from '@/imports/importService';
 import { createJournalService } from '@/journal/journalService';
+import { createLifeListService } from '@/lifeList/lifeListService';
+import { createSeenBeforeService } from '@/lifeList/seenBeforeService';
 import { createLightService } from '@/light/lightService';
 import { createPlaceService } from '@/light/placeService';
 import { createLocator } from '@/location/locator';
@@ -122,6 +124,8 @@ export async function createCore(ports: CorePorts) {
     report: createReportService(context, journal).api,
     analysis: createReanalysis(context).api,
     firsts,
+    lifeList: createLifeListService(context).api,
+    seenBefore: createSeenBeforeService(context).api,
     viewer: createViewerService(context).api,
     bursts: createBurstService(context).api,
     marks: createMarkService(context).api,

@@ -10,14 +10,15 @@ import { photos } from './schema/photos';
 import { appearances } from './schema/sightings';
 import { trips } from './schema/trips';
 
-export type BirdRef = Pick<DetectionRow, 'id' | 'photoId'>;
+export type BirdRef = Pick<DetectionRow, 'id' | 'photoId' | 'confirmed' | 'dismissed'>;
 
 /** What Confirm, Dismiss and Reopen leave on the birds, so that it moves with their photos. */
 export type Verdict = Partial<Pick<DetectionRow, 'confirmed' | 'dismissed'>>;
 
 async function listRealBirds(db: Db, ...conditions: (SQL | undefined)[]): Promise<BirdRef[]> {
+  const { id, photoId, confirmed, dismissed } = detections;
   return db
-    .select({ id: detections.id, photoId: detections.photoId })
+    .select({ id, photoId, confirmed, dismissed })
     .from(detections)
     .innerJoin(photos, eq(photos.id, detections.photoId))
     .innerJoin(trips, eq(trips.id, photos.tripId))

@@ -16,6 +16,11 @@ import type { LifeEntry, LifeState } from '@/types/firsts';
 import { revise } from './revise';
 
 const taxonIdsOf = (entries: LifeEntry[]) => entries.map((entry) => entry.taxonId);
+const idsOf = (birds: BirdRef[]) => birds.map((bird) => bird.id);
+const photoIdsOf = (birds: BirdRef[]) => birds.map((bird) => bird.photoId);
+
+/** The entry as it was, and those of its birds that had a verdict already. */
+export type DismissUndo = { entry: LifeEntry; judged: BirdRef[] };
 
 /** What the user decides about a species. A call that no longer applies gives false, or no ids. */
 export function createFirstsService({ ports, db, transact, events }: ServiceContext) {
@@ -37,9 +42,8 @@ export function createFirstsService({ ports, db, transact, events }: ServiceCont
     if (entries.length === 0 || birds.length === 0) return false;
     const confirmedAt = state === 'confirmed' ? ports.clock.now() : null;
     const decided = entries.map((entry) => ({ ...entry, state, confirmedAt }));
-    const [birdIds, photoIds] = [birds.map(({ id }) => id), birds.map(({ photoId }) => photoId)];
     await writeLifeEntries(tx, decided);
-    await revise(tx, photoIds, () => writeVerdict(tx, birdIds, verdict));
+    await revise(tx, photoIdsOf(birds), () => writeVerdict(tx, idsOf(birds), verdict));
     return true;
   }
 
@@ -73,15 +77,30 @@ export function createFirstsService({ ports, db, transact, events }: ServiceCont
         return decide(tx, entries, { state: 'pending', birds, confirmed: false });
       }),
 
+    /** Hand the result to `undoDismiss`. */
     dismiss: (taxonId: number) =>
-      write(async (tx) =>
-        decide(tx, await entriesIn(tx, ['pending', 'confirmed'], [taxonId]), {
-          state: 'dismissed',
-          birds: await listBirdsOfSpecies(tx, taxonId),
-          dismissed: true,
-          confirmed: false,
-        }),
-      ),
+      write(async (tx): Promise<DismissUndo | false> => {
+        const [entry] = await entriesIn(tx, ['pending', 'confirmed'], [taxonId]);
+        if (!entry) return false;
+        const birds = await listBirdsOfSpecies(tx, taxonId);
+        await decide(tx, [entry], { state: 'dismissed', birds, dismissed: true, confirmed: false });
+        return { entry, judged: birds.filter((bird) => bird.confirmed || bird.dismissed) };
+      }),
+
+    /** Unlike Reopen, it brings back the confirmation and cover, and keeps earlier dismissals. */
+    undoDismiss: ({ entry, judged }: DismissUndo) =>
+      write(async (tx) => {
+        if ((await entriesIn(tx, ['dismissed'], [entry.taxonId])).length === 0) return false;
+        const birds = await listBirdsOfSpecies(tx, entry.taxonId);
+        await writeLifeEntries(tx, [entry]);
+        await revise(tx, photoIdsOf(birds), async () => {
+          await writeVerdict(tx, idsOf(birds), { dismissed: false });
+          for (const flag of ['confirmed', 'dismissed'] as const) {
+            await writeVerdict(tx, idsOf(judged.filter((bird) => bird[flag])), { [flag]: true });
+          }
+        });
+        return true;
+      }),
 
     /**
      * Makes a dismissed species pending again. Reopened from a later trip, the sightings that were

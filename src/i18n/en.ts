@@ -29,3 +29,6 @@ export { taxa } from './en/taxa';
 export { about } from './en/about';
 export { demo } from './en/demo';
 export { exporting } from './en/exporting';
+export { lifeList } from './en/lifeList';
+export { species } from './en/species';
+export { seenBefore } from './en/seenBefore';

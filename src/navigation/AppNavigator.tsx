@@ -9,8 +9,11 @@ import { CameraSetupScreen } from '@/screens/CameraSetupScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { PendingLifersScreen } from '@/screens/PendingLifersScreen';
 import { PlacePickerScreen } from '@/screens/PlacePickerScreen';
+import { SeenBeforeScreen } from '@/screens/SeenBeforeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SpeciesScreen } from '@/screens/SpeciesScreen';
 import { TripMapScreen } from '@/screens/TripMapScreen';
 import { TripScreen } from '@/screens/TripScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
@@ -77,6 +80,13 @@ export function AppNavigator() {
         options={{ title: t('common.settings') }}
       />
       <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title') }} />
+      <Stack.Screen name="PendingLifers" component={PendingLifersScreen} />
+      <Stack.Screen name="Species" component={SpeciesScreen} />
+      <Stack.Screen
+        name="SeenBefore"
+        component={SeenBeforeScreen}
+        options={{ title: t('seenBefore.title') }}
+      />
     </Stack.Navigator>
   );
 }

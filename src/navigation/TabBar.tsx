@@ -15,6 +15,19 @@ export function tabOptions(title: string, icon: IconName): BottomTabNavigationOp
   };
 }
 
+function Badge({ children }: { children: string | number }) {
+  return (
+    <View
+      testID="tab.badge"
+      className="absolute left-1/2 top-0.5 ml-2.5 min-w-6 items-center rounded-full border-2 border-card bg-gold px-1.5"
+    >
+      <Text variant="pill" tone="onGold" tabular maxFontSizeMultiplier={1.3}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
 /** The stock bar lays itself out by the window's width, and its labels are too small outdoors. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
@@ -38,6 +51,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             testID={`tab.${name}`}
             role="tab"
             aria-selected={focused}
+            aria-label={options?.tabBarAccessibilityLabel}
             onPress={open}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
           >
@@ -56,6 +70,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             >
               {options?.title}
             </Text>
+            {options?.tabBarBadge !== undefined && <Badge>{options.tabBarBadge}</Badge>}
           </Touchable>
         );
       })}

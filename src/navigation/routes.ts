@@ -24,6 +24,8 @@ export type Routes = {
   /** The burst that `photoId` belongs to. */
   Compare: { photoId: string; taxonId?: number };
   Species: { taxonId: number };
+  PendingLifers: undefined;
+  SeenBefore: undefined;
   /** Shows that import's progress or result, else the choice of a source. */
   Import: { jobId: string } | undefined;
   Settings: undefined;

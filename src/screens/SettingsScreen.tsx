@@ -3,6 +3,7 @@ import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { AnnouncementSettings } from '@/components/settings/AnnouncementSettings';
 import { DemoSettings } from '@/components/settings/DemoSettings';
+import { LifeListSettings } from '@/components/settings/LifeListSettings';
 import { LocationSettings } from '@/components/settings/LocationSettings';
 import { ModelSettings } from '@/components/settings/ModelSettings';
 import { SettingsCard } from '@/components/settings/SettingsCard';
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 onPress={() => navigation.navigate('CameraSetup')}
               />
             </SettingsCard>
+            <LifeListSettings />
             <StorageSettings />
             <ModelSettings status={models} />
             <TaxaSettings />

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { CoachTab } from '@/components/coach/CoachTab';
 import { IconButton } from '@/components/kit/IconButton';
@@ -9,7 +9,7 @@ import { ReportTab } from '@/components/report/ReportTab';
 import { BirdsTab } from '@/components/trip/BirdsTab';
 import { PhotosTab } from '@/components/trip/PhotosTab';
 import { TripMenu } from '@/components/trip/TripMenu';
-import { useIsShown } from '@/hooks/useIsShown';
+import { useLeaveWhenGone } from '@/hooks/useLeaveWhenGone';
 import { usePhotoFilter } from '@/hooks/usePhotoFilter';
 import { useTripSummary } from '@/hooks/useTripSummary';
 import { t } from '@/i18n/t';
@@ -25,8 +25,7 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
   const { setFilter } = usePhotoFilter(tripId);
   const [menuOpen, setMenuOpen] = useState(false);
   const title = query.data && tripTitle(query.data.trip);
-  // Only on fresh data, since a trip that was deleted can come back with a backup.
-  const gone = useIsShown() && query.data === null && !query.isStale;
+  useLeaveWhenGone(query);
 
   useLayoutEffect(() => {
     if (!title) return;
@@ -42,10 +41,6 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
       ),
     });
   }, [navigation, title]);
-
-  useEffect(() => {
-    if (gone) navigation.goBack();
-  }, [navigation, gone]);
 
   function showPhotos(filter: PhotoFilter) {
     setFilter(filter);

@@ -5,6 +5,8 @@ import { Thumbnail } from '@/components/kit/Thumbnail';
 import { reachesPast, windowOnBird } from '@/rules/framing';
 import type { Frame } from '@/types/frame';
 
+import { Picture } from './Picture';
+
 const BACKDROP_BLUR = 24;
 
 const percent = (share: number) => `${100 * share}%` as const;
@@ -13,13 +15,15 @@ type Props = {
   frame: Frame;
   /** Width over height. */
   aspect: number;
+  /** Lays the full picture over the thumbnail, for a photo that leads its screen. */
+  detailed?: boolean;
   /** Badges laid over the picture. */
   children?: ReactNode;
   testID?: string;
 };
 
 /** A photo in a frame of any shape, placed so that its bird is never cut off. */
-export function FramedPhoto({ frame, aspect, children, testID }: Props) {
+export function FramedPhoto({ frame, aspect, detailed, children, testID }: Props) {
   const picture = { width: frame.width ?? aspect, height: frame.height ?? 1 };
   const shown = windowOnBird(frame.bird?.bbox ?? null, picture, aspect, frame.boxes);
   const { x, y, w, h } = shown;
@@ -41,7 +45,9 @@ export function FramedPhoto({ frame, aspect, children, testID }: Props) {
           height: percent(1 / h),
         }}
       >
-        <Thumbnail path={frame.thumbPath} className="flex-1" />
+        <Thumbnail path={frame.thumbPath} className="flex-1">
+          {detailed && frame.picturePath && <Picture path={frame.picturePath} contentFit="cover" />}
+        </Thumbnail>
       </View>
       {children}
     </View>

@@ -1,4 +1,3 @@
-import { Image, type ImageProps } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -6,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Icon } from '@/components/kit/Icon';
 import { Spinner } from '@/components/kit/Spinner';
 import { Text } from '@/components/kit/Text';
-import { useDevice } from '@/context/DeviceContext';
+import { Picture } from '@/components/photos/Picture';
 import { isSameCut } from '@/hooks/useCloseUps';
 import { photoTitle } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
@@ -17,20 +16,6 @@ import { Layer, WHOLE } from './Layer';
 import { Marker } from './Marker';
 import type { Scene } from './scene';
 import { XRayLayer } from './XRayLayer';
-
-function Picture({ path, ...image }: ImageProps & { path: string }) {
-  return (
-    <Image
-      source={{ uri: useDevice().fileUri(path) }}
-      contentFit="fill"
-      cachePolicy="memory"
-      draggable={false}
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
-      {...image}
-    />
-  );
-}
 
 /** An enlarged preview would pass for a soft frame, so it is never shown without saying so. */
 function PreviewNotice({ failed }: { failed: boolean }) {

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+
+import { Button } from '@/components/kit/Button';
+import { Loaded } from '@/components/kit/LoadState';
+import { Sheet } from '@/components/kit/Sheet';
+import { SpeciesRow } from '@/components/kit/SpeciesRow';
+import { Text } from '@/components/kit/Text';
+import { useLifeRows } from '@/hooks/useLifeList';
+import type { Verdicts } from '@/hooks/useVerdicts';
+import { formatDate } from '@/i18n/format';
+import { t } from '@/i18n/t';
+
+type Props = { verdicts: Verdicts; onClose(): void };
+
+export function DismissedSheet({ verdicts, onClose }: Props) {
+  return (
+    <Sheet open fill testID="dismissed.sheet" title={t('lifeList.dismissed')} onClose={onClose}>
+      <Text variant="detail" tone="soft" className="px-4 pb-3">
+        {t('lifeList.dismissedHint')}
+      </Text>
+      <Loaded query={useLifeRows()}>
+        {(rows) => (
+          <FlashList
+            data={rows.filter((row) => row.state === 'dismissed')}
+            keyExtractor={(row) => String(row.taxonId)}
+            renderItem={({ item: row }) => (
+              <SpeciesRow
+                testID="dismissed.row"
+                commonName={row.commonName}
+                thumbPath={row.coverPath}
+                detail={formatDate(row.firstAt, row.utcOffsetMin)}
+                className="mx-4 mb-2"
+                right={
+                  <Button
+                    testID="dismissed.reopen"
+                    variant="outlined"
+                    size="compact"
+                    label={t('lifeList.reopen')}
+                    onPress={() => verdicts.reopen.run(row)}
+                  />
+                }
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,139 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { LifeState } from '@/types/firsts';
+import type { GroupBirds } from '@/types/journal';
+import type { LifeCounts, LifeRow, PendingLifer, SpeciesRecord } from '@/types/lifeList';
+
+import { bestFirst } from './appearances';
+import type { Db } from './database';
+import { frameOfBird } from './frames';
+import { jsonFlag, jsonObject, readJson } from './jsonRows';
+import { coverDetectionId, isSureLifer, liferDetectionId } from './lifeEntries';
+import { lifeEntries } from './schema/firsts';
+import { taxa } from './schema/taxa';
+import type { Paging } from './tripSummaries';
+
+const entries = sql`lifeEntries
+  cross join taxa on taxa.id = lifeEntries.taxonId
+  cross join photos lifer on lifer.id = lifeEntries.firstPhotoId`;
+
+const rowFields = {
+  taxonId: lifeEntries.taxonId,
+  state: lifeEntries.state,
+  commonName: taxa.commonName,
+  scientificName: taxa.scientificName,
+  family: taxa.family,
+  familyName: sql`(
+    select above.commonName from taxa genus cross join taxa above on above.id = genus.parentId
+    where genus.id = taxa.parentId)`,
+  firstAt: sql`lifer.takenAt`,
+  utcOffsetMin: sql`lifer.utcOffsetMin`,
+  coverPath: sql`(
+    select coalesce(cropPath, (select thumbPath from photos where photos.id = photoId))
+    from detections where detections.id = ${coverDetectionId})`,
+};
+
+const seenBefore = jsonFlag(sql`lifeEntries.taxonId in (select taxonId from seenBefore)`);
+
+/** Entries of every state, in taxonomic sequence. */
+export function listLifeRows(db: Db): Promise<LifeRow[]> {
+  const row = jsonObject<LifeRow>(rowFields);
+  return readJson(
+    db,
+    sql`select json_group_array(json(${row}) order by taxa.sequence) from ${entries}`,
+  );
+}
+
+export function listLifeTaxonIds(db: Db): Promise<number[]> {
+  return readJson(db, sql`select json_group_array(taxonId) from lifeEntries`);
+}
+
+export function countLifeList(db: Db): Promise<LifeCounts> {
+  const inState = (state: LifeState) => sql`count(*) filter (where state = ${state})`;
+  const counts = jsonObject<LifeCounts>({
+    confirmed: inState('confirmed'),
+    pending: inState('pending'),
+    dismissed: inState('dismissed'),
+    sure: sql`count(*) filter (where state = 'pending' and ${isSureLifer})`,
+    families: sql`count(distinct family) filter (where state = 'confirmed')`,
+    seenBefore: sql`(select count(*) from seenBefore)`,
+    toPhotograph: sql`(
+      select count(*) from seenBefore
+      where taxonId not in (select taxonId from lifeEntries where state = 'confirmed'))`,
+  });
+  return readJson(db, sql`select ${counts} from lifeEntries cross join taxa on id = taxonId`);
+}
+
+export type PendingQuery = Paging & { taxonId?: number };
+
+type PendingRow = Omit<PendingLifer, keyof GroupBirds>;
+
+/** Newest first. */
+export function listPending(db: Db, { taxonId, offset, limit }: PendingQuery) {
+  const ofLiferTrip = sql`tripId = lifer.tripId and taxonId = lifeEntries.taxonId`;
+  const ofBirds = (figure: SQL) => sql`(
+    select ${figure} from appearances cross join detections using (photoId, taxonId)
+    where ${ofLiferTrip} and counted)`;
+  const lifer = jsonObject<PendingRow>({
+    ...rowFields,
+    best: frameOfBird(sql`(select bestDetectionId from sightings where ${ofLiferTrip})`),
+    confidence: ofBirds(sql`max(confidence)`),
+    namedByUser: jsonFlag(ofBirds(sql`max(corrected)`)),
+    sure: jsonFlag(isSureLifer),
+    seenBefore,
+  });
+  const wanted = and(
+    eq(lifeEntries.state, 'pending'),
+    taxonId === undefined ? undefined : eq(lifeEntries.taxonId, taxonId),
+  );
+  const newestFirst = sql`order by lifer.takenAt desc, taxa.sequence`;
+  return readJson<PendingRow[]>(
+    db,
+    sql`select json_group_array(json(${lifer}) ${newestFirst}) from ${entries}
+      where lifeEntries.taxonId in (
+        select taxonId from ${entries} where ${wanted} ${newestFirst}
+        limit ${limit} offset ${offset})`,
+  );
+}
+
+/** Sightings that stayed dismissed when a species was reopened are no part of its record. */
+const ownShots = sql`appearances where appearances.taxonId = lifeEntries.taxonId
+  and ledger in ('real', iif(lifeEntries.state = 'dismissed', 'dismissed', null))`;
+
+const inOrderOfMerit = sql`order by ${sql.join(bestFirst, sql`, `)}`;
+
+export async function findSpeciesRecord(db: Db, taxonId: number, bestShots: number) {
+  const record = jsonObject<SpeciesRecord>({
+    ...rowFields,
+    order: taxa.order,
+    seenBefore,
+    cover: frameOfBird(coverDetectionId),
+    coverIsChosen: jsonFlag(sql`coverPhotoId not null`),
+    first: frameOfBird(liferDetectionId),
+    latest: frameOfBird(
+      sql`(select detectionId from ${ownShots} order by takenAt desc, stem desc limit 1)`,
+    ),
+    bestShots: sql`json((
+      select json_group_array(${frameOfBird(sql`best.detectionId`)})
+      from (
+        select detectionId from ${ownShots} and rejected = (select min(rejected) from ${ownShots})
+        ${inOrderOfMerit} limit ${bestShots}) best))`,
+    photos: sql`(select count(*) from ${ownShots})`,
+    trips: sql`(select count(distinct tripId) from ${ownShots})`,
+    bestScore: sql`(select max(score) from ${ownShots} and not rejected)`,
+  });
+  const [found] = await readJson<SpeciesRecord[]>(
+    db,
+    sql`select json_group_array(${record}) from ${entries} where lifeEntries.taxonId = ${taxonId}`,
+  );
+  return found ?? null;
+}
+
+/** The species' photos, best first. */
+export function listShotIds(db: Db, taxonId: number): Promise<string[]> {
+  return readJson(
+    db,
+    sql`select json_group_array(photoId ${inOrderOfMerit})
+      from lifeEntries cross join ${ownShots} and lifeEntries.taxonId = ${taxonId}`,
+  );
+}

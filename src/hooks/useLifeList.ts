@@ -1,0 +1,20 @@
+import { useCorePages } from './useCorePages';
+import { useCoreQuery } from './useCoreQuery';
+
+export function useLifeCounts() {
+  return useCoreQuery(['lifeList.counts'], (core) => core.lifeList.counts(), ['lifeList']);
+}
+
+export function useLifeRows() {
+  return useCoreQuery(['lifeList.rows'], (core) => core.lifeList.rows(), ['lifeList']);
+}
+
+/** Any new frame can change how sure a lifer is, and which birds a correction renames. */
+export function usePendingLifers(pageSize: number, taxonId?: number) {
+  return useCorePages(
+    ['lifeList.pending', pageSize, taxonId],
+    (core, page) => core.lifeList.pending({ ...page, taxonId }),
+    ['lifeList', 'photos'],
+    { pageSize },
+  );
+}

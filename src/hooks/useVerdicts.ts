@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { useCore } from '@/context/CoreContext';
+import { useDevice } from '@/context/DeviceContext';
+import { useToast, type ToastOptions } from '@/context/ToastContext';
+import { t } from '@/i18n/t';
+import type { LifeRow } from '@/types/lifeList';
+
+import { useAction } from './useAction';
+
+export type Verdicts = ReturnType<typeof useVerdicts>;
+
+/** Confirm and Dismiss with their Undo, and Reopen. `cheers` counts the confirmations made. */
+export function useVerdicts(toastPlace: Pick<ToastOptions, 'atTop'> = {}) {
+  const { firsts } = useCore();
+  const device = useDevice();
+  const toast = useToast();
+  const [cheers, setCheers] = useState(0);
+  const failed = t('common.saveFailed');
+  const undo = useAction((way: () => Promise<unknown>) => way(), failed);
+
+  function tell(message: string, way: () => Promise<unknown>): void {
+    toast(message, {
+      ...toastPlace,
+      action: { label: t('common.undo'), onPress: () => undo.run(way) },
+    });
+  }
+
+  function cheer(message: string, taxonIds: number[]): void {
+    device.haptic();
+    setCheers((count) => count + 1);
+    tell(message, () => firsts.unconfirm(taxonIds));
+  }
+
+  const confirm = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+    if (await firsts.confirm(taxonId)) cheer(t('lifeList.confirmed', { name }), [taxonId]);
+  }, failed);
+
+  const confirmAllSure = useAction(async () => {
+    const ids = await firsts.confirmAllSure();
+    if (ids.length > 0) cheer(t('lifeList.confirmedAll', { count: ids.length }), ids);
+  }, failed);
+
+  const dismiss = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+    const way = await firsts.dismiss(taxonId);
+    if (way) tell(t('lifeList.wasDismissed', { name }), () => firsts.undoDismiss(way));
+  }, failed);
+
+  const reopen = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+    if (await firsts.reopen(taxonId)) toast(t('lifeList.reopened', { name }), toastPlace);
+  }, failed);
+
+  return { confirm, confirmAllSure, dismiss, reopen, cheers };
+}

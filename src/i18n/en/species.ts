@@ -1,0 +1,17 @@
+export const species = {
+  onList: 'On your life list',
+  photos: { one: 'Photo', other: 'Photos' },
+  trips: { one: 'Trip', other: 'Trips' },
+  bestScore: 'Best score',
+  family: 'Family',
+  order: 'Order',
+  latest: 'Latest photo',
+  bestShots: 'Best shots',
+  details: 'Details',
+  allPhotos: 'See all photos',
+  openCover: 'Open the cover photo',
+  cover: 'Cover',
+  chooseCover: 'Choose cover',
+  useBest: 'Use the best shot',
+  remove: 'Dismiss from life list',
+} as const;

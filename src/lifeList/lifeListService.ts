@@ -1,0 +1,40 @@
+import {
+  countLifeList,
+  findSpeciesRecord,
+  listLifeRows,
+  listLifeTaxonIds,
+  listPending,
+  listShotIds,
+  type PendingQuery,
+} from '@/db/lifeList';
+import { findGroupBirds } from '@/db/tripGroups';
+import type { ServiceContext } from '@/serviceContext';
+import { searchTaxa } from '@/taxa/searchTaxa';
+import type { PendingLifer } from '@/types/lifeList';
+
+const BEST_SHOTS = 9;
+
+/** What Life List and a species' page read. Decisions are written by the firsts service. */
+export function createLifeListService({ db }: ServiceContext) {
+  const api = {
+    counts: () => countLifeList(db),
+    rows: () => listLifeRows(db),
+
+    /** The taxon ids of entries in any state, best match first. */
+    search: async (query: string) => searchTaxa(db, query, { ids: await listLifeTaxonIds(db) }),
+
+    async pending(query: PendingQuery): Promise<PendingLifer[]> {
+      return Promise.all(
+        (await listPending(db, query)).map(async (lifer) => ({
+          ...lifer,
+          ...(await findGroupBirds(db, { tripId: lifer.best.tripId, taxonId: lifer.taxonId })),
+        })),
+      );
+    },
+
+    species: (taxonId: number) => findSpeciesRecord(db, taxonId, BEST_SHOTS),
+    shotIds: (taxonId: number) => listShotIds(db, taxonId),
+  };
+
+  return { api };
+}

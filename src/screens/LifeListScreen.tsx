@@ -1,0 +1,67 @@
+import { useDeferredValue, useState } from 'react';
+
+import { Loaded } from '@/components/kit/LoadState';
+import { Note } from '@/components/kit/Note';
+import { Screen } from '@/components/kit/Screen';
+import { SearchField } from '@/components/kit/TextField';
+import { Confetti } from '@/components/lifeList/Confetti';
+import { EmptyLifeList } from '@/components/lifeList/EmptyLifeList';
+import { Overview } from '@/components/lifeList/Overview';
+import { SearchResults } from '@/components/lifeList/SearchResults';
+import { SpeciesList } from '@/components/lifeList/SpeciesList';
+import { useLifeCounts, useLifeRows } from '@/hooks/useLifeList';
+import { useVerdicts } from '@/hooks/useVerdicts';
+import { t } from '@/i18n/t';
+import type { LifeCounts, LifeRow } from '@/types/lifeList';
+
+function LifeList({ rows, counts }: { rows: LifeRow[]; counts: LifeCounts }) {
+  // In its usual place, a toast's Undo would lie over the next lifer's Confirm.
+  const verdicts = useVerdicts({ atTop: true });
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+
+  if (rows.length === 0) return <EmptyLifeList seenBefore={counts.seenBefore} />;
+  return (
+    <>
+      <SearchField
+        testID="lifeList.search"
+        label={t('lifeList.search')}
+        value={typed}
+        onChangeText={setTyped}
+        className="mx-4 my-3"
+      />
+      {query ? (
+        <SearchResults query={query} rows={rows} />
+      ) : (
+        <SpeciesList rows={rows}>
+          <Overview counts={counts} verdicts={verdicts} />
+        </SpeciesList>
+      )}
+      <Confetti cheers={verdicts.cheers} />
+    </>
+  );
+}
+
+export function LifeListScreen() {
+  const rows = useLifeRows();
+  const counts = useLifeCounts();
+  const both = {
+    data: rows.data && counts.data && { rows: rows.data, counts: counts.data },
+    isError: rows.isError || counts.isError,
+    refetch: () => Promise.all([rows.refetch(), counts.refetch()]),
+  };
+
+  return (
+    <Screen testID="lifeList.screen" scroll={false}>
+      {both.isError && both.data && (
+        <Note
+          tone="error"
+          message={t('common.refreshFailed')}
+          onRetry={both.refetch}
+          className="mx-4 mt-3"
+        />
+      )}
+      <Loaded query={both}>{(data) => <LifeList {...data} />}</Loaded>
+    </Screen>
+  );
+}

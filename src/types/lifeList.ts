@@ -1,0 +1,53 @@
+import type { LifeState } from './firsts';
+import type { BirdFrame } from './frame';
+import type { GroupBirds } from './journal';
+
+/** A photographed species, as a row of the life list. */
+export type LifeRow = {
+  taxonId: number;
+  state: LifeState;
+  commonName: string;
+  scientificName: string;
+  family: string;
+  /** The family in English. */
+  familyName: string;
+  /** When the first photo was taken. */
+  firstAt: number;
+  utcOffsetMin: number;
+  coverPath: string | null;
+};
+
+export type LifeCounts = Record<LifeState, number> & {
+  /** Pending lifers whose name is sure. */
+  sure: number;
+  /** Families with a confirmed species. */
+  families: number;
+  seenBefore: number;
+  /** Seen before, and not yet confirmed on a photo. */
+  toPhotograph: number;
+};
+
+/** What the user decides a lifer on: the birds of its species in the trip that holds it. */
+export type PendingLifer = LifeRow &
+  GroupBirds & {
+    best: BirdFrame;
+    /** The highest of any frame. */
+    confidence: number;
+    sure: boolean;
+    namedByUser: boolean;
+    seenBefore: boolean;
+  };
+
+export type SpeciesRecord = LifeRow & {
+  order: string;
+  seenBefore: boolean;
+  cover: BirdFrame;
+  coverIsChosen: boolean;
+  first: BirdFrame;
+  latest: BirdFrame;
+  /** Rejects are among them only if there is nothing else. */
+  bestShots: BirdFrame[];
+  photos: number;
+  trips: number;
+  bestScore: number | null;
+};
