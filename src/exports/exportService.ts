@@ -19,7 +19,7 @@ import { checklistDays } from './checklistDays';
 import { ebirdRecords } from './ebird';
 import { tripSidecars, type TextFile } from './sidecars';
 import { tripLabel, tripTrack } from './tripFiles';
-import { packText, writeZip, type Packed, type ZipWriter } from './zip';
+import { packText, writeZip, type AddEntry, type Packed } from './zip';
 
 const FOLDER = 'exports';
 
@@ -30,12 +30,12 @@ const KINDS = {
 };
 
 /** Compressing is a loop over bytes, which is slow without a JIT: equal texts go through it once. */
-async function addTexts(zip: ZipWriter, texts: TextFile[]): Promise<void> {
+async function addTexts(add: AddEntry, texts: TextFile[]): Promise<void> {
   const packed = new Map<string, Packed>();
   for (const { path, text } of texts) {
     const content = packed.get(text) ?? packText(text);
     packed.set(text, content);
-    await zip.add(path, content);
+    await add(path, content);
   }
 }
 
@@ -78,7 +78,7 @@ export function createExportService({ ports, db, onClose }: ServiceContext) {
       const trip = await tripOf(tripId);
       const { sidecars, folders } = await tripSidecars(db, tripId, naming);
       const file = await save(trip, 'sidecars', (path) =>
-        writeZip(files, path, (zip) => addTexts(zip, sidecars)),
+        writeZip(files, path, (add) => addTexts(add, sidecars)),
       );
       return { ...file, folders };
     },

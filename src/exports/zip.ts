@@ -1,10 +1,8 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
+import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { FilesPort } from '@/ports/files';
 import { createBreather } from '@/utils/pause';
 
-/** Without a JIT, the checksum of this much takes about one frame. */
-const READ_BYTES = 256 * 1024;
 const WRITE_BYTES = 256 * 1024;
 
 /** Compressed content, which any number of entries can share. */
@@ -13,11 +11,7 @@ export type Packed = Pick<ZipInputFile, 'size' | 'crc' | 'compression'> & {
 };
 
 /** Await each call before the next. A name has `/` between its folders. */
-export type ZipWriter = {
-  add(name: string, content: Packed): Promise<void>;
-  /** Stores a file as it is, piece by piece. Throwing from `onRead` gives up the whole archive. */
-  addFile(name: string, path: string, onRead?: (bytes: number) => void): Promise<void>;
-};
+export type AddEntry = (name: string, content: Packed) => Promise<void>;
 
 function concat(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const whole = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
@@ -49,7 +43,7 @@ export function packText(text: string): Packed {
 export async function writeZip(
   files: FilesPort,
   path: string,
-  fill: (zip: ZipWriter) => Promise<void>,
+  fill: (add: AddEntry) => Promise<void>,
 ): Promise<void> {
   const breathe = createBreather();
   const unwritten: Uint8Array[] = [];
@@ -66,34 +60,17 @@ export async function writeZip(
     await files.append(path, concat(unwritten.splice(0)));
   }
 
-  async function keepUp(): Promise<void> {
+  const add: AddEntry = async (filename, { size, crc, compression, bytes }) => {
+    const entry: ZipInputFile = { filename, size, crc, compression };
+    zip.add(entry);
+    entry.ondata?.(null, bytes, true);
     if (unwrittenBytes >= WRITE_BYTES) await flush();
     await breathe();
-  }
-
-  const writer: ZipWriter = {
-    add(filename, { size, crc, compression, bytes }) {
-      const entry: ZipInputFile = { filename, size, crc, compression };
-      zip.add(entry);
-      entry.ondata?.(null, bytes, true);
-      return keepUp();
-    },
-    async addFile(name, from, onRead) {
-      const entry = new ZipPassThrough(name);
-      zip.add(entry);
-      for (let more = true; more;) {
-        const piece = await files.read(from, { offset: entry.size, length: READ_BYTES });
-        more = piece.length === READ_BYTES;
-        entry.push(piece, !more);
-        onRead?.(piece.length);
-        await keepUp();
-      }
-    },
   };
 
   await files.remove(path);
   try {
-    await fill(writer);
+    await fill(add);
     zip.end();
     await flush();
   } catch (error) {

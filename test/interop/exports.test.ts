@@ -44,8 +44,8 @@ test('unzip unpacks the sidecars, xmllint accepts them and ExifTool reads them',
 test('unzip finds every entry of a Zip64 archive', async () => {
   const files = createNodeFiles(scratchFolder());
   const content = packText('sidecar');
-  await writeZip(files, 'many.zip', async (zip) => {
-    for (let entry = 0; entry < 70_000; entry += 1) await zip.add(`${entry}.xmp`, content);
+  await writeZip(files, 'many.zip', async (add) => {
+    for (let entry = 0; entry < 70_000; entry += 1) await add(`${entry}.xmp`, content);
   });
   const last = await run('unzip', ['-p', files.nativePath('many.zip'), '69999.xmp']);
   expect(last).toEqual({ stdout: 'sidecar', stderr: '' });
