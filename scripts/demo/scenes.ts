@@ -42,7 +42,7 @@ const focusOn = (x: number, y: number, sharp: Box) => ({ point: { x, y }, sharp 
 const WING = focusOn(0.31, 0.2, { x: 0.17, y: -0.02, w: 0.27, h: 0.52 });
 const PERCH = focusOn(0.69, 0.735, { x: 0.56, y: 0.5, w: 0.5, h: 0.5 });
 const GRASS = focusOn(0.66, 0.88, { x: -0.6, y: 0.8, w: 2.2, h: 1 });
-const BARK = focusOn(0.3, 0.52, { x: -0.4, y: -2, w: 0.72, h: 5 });
+const BARK = focusOn(0.365, 0.48, { x: 0.24, y: -2, w: 0.15, h: 5 });
 const LEFT_SPOONBILL = focusOn(0.204, 0.168, { x: -0.2, y: -1, w: 0.54, h: 3 });
 
 export const SCENES: Scene[] = [

@@ -9,7 +9,7 @@ import type { StorageUsage } from '@/storage/usageService';
 const PARTS = [
   { part: 'photos', fill: 'bg-soft' },
   { part: 'models', fill: 'bg-accent' },
-  { part: 'free', fill: 'bg-tint' },
+  { part: 'free', fill: 'bg-line' },
 ] as const;
 
 export function StorageBar({ usage: { photoCount, bytes } }: { usage: StorageUsage }) {
