@@ -115,9 +115,7 @@ export async function findSpeciesRecord(db: Db, taxonId: number, bestShots: numb
     ),
     bestShots: sql`json((
       select json_group_array(${frameOfBird(sql`best.detectionId`)})
-      from (
-        select detectionId from ${ownShots} and rejected = (select min(rejected) from ${ownShots})
-        ${inOrderOfMerit} limit ${bestShots}) best))`,
+      from (select detectionId from ${ownShots} ${inOrderOfMerit} limit ${bestShots}) best))`,
     photos: sql`(select count(*) from ${ownShots})`,
     trips: sql`(select count(distinct tripId) from ${ownShots})`,
     bestScore: sql`(select max(score) from ${ownShots} and not rejected)`,

@@ -31,9 +31,9 @@ function findHeader(text: string): Header {
   let best: Header | null = null;
   for (const dialect of DIALECTS) {
     const top = rowsFrom(text, 0, dialect, MAX_ROWS_ABOVE_HEADER + 1);
-    for (const [index, { cells, end }] of top.entries()) {
+    for (const [index, { cells, end, broken }] of top.entries()) {
       // Under the wrong line ending, a whole file reads as one row.
-      if (cells.some((cell) => /[\r\n]./.test(cell))) continue;
+      if (broken || cells.some((cell) => /[\r\n]./.test(cell))) continue;
       const keys = cells.map(nameKey);
       const count = (columns: string[]) => columns.filter((key) => keys.includes(key)).length;
       const [names, others] = [count(NAME_COLUMNS), count(SIGHTING_COLUMNS)];

@@ -8,9 +8,10 @@ import {
   type PendingQuery,
 } from '@/db/lifeList';
 import { findGroupBirds } from '@/db/tripGroups';
+import { worthShowing } from '@/rules/lifeList';
 import type { ServiceContext } from '@/serviceContext';
 import { searchTaxa } from '@/taxa/searchTaxa';
-import type { PendingLifer } from '@/types/lifeList';
+import type { PendingLifer, SpeciesRecord } from '@/types/lifeList';
 
 const BEST_SHOTS = 9;
 
@@ -32,7 +33,11 @@ export function createLifeListService({ db }: ServiceContext) {
       );
     },
 
-    species: (taxonId: number) => findSpeciesRecord(db, taxonId, BEST_SHOTS),
+    async species(taxonId: number): Promise<SpeciesRecord | null> {
+      const record = await findSpeciesRecord(db, taxonId, BEST_SHOTS);
+      return record && { ...record, bestShots: worthShowing(record.bestShots) };
+    },
+
     shotIds: (taxonId: number) => listShotIds(db, taxonId),
   };
 

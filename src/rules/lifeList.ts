@@ -1,3 +1,4 @@
+import type { BirdFrame } from '@/types/frame';
 import type { LifeRow, PendingLifer } from '@/types/lifeList';
 import { groupBy } from '@/utils/collections';
 import { MINUTE } from '@/utils/time';
@@ -29,4 +30,10 @@ export function otherLikelyNames({ taxonId, candidates }: PendingLifer) {
   return candidates
     .filter((name) => name.taxonId !== taxonId && name.confidence >= LEAST_LIKELY)
     .slice(0, OTHER_NAMES);
+}
+
+/** Rejects pass for best shots only where there is nothing else. */
+export function worthShowing(frames: BirdFrame[]): BirdFrame[] {
+  const kept = frames.filter((frame) => frame.mark !== 'reject');
+  return kept.length > 0 ? kept : frames;
 }

@@ -45,7 +45,6 @@ export type SpeciesRecord = LifeRow & {
   coverIsChosen: boolean;
   first: BirdFrame;
   latest: BirdFrame;
-  /** Rejects are among them only if there is nothing else. */
   bestShots: BirdFrame[];
   photos: number;
   trips: number;
