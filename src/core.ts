@@ -2,6 +2,7 @@ import { createPackAnalyzer } from '@/analysis/packAnalyzer';
 import { createAnalysisQueue } from '@/analysis/queue';
 import { createReanalysis } from '@/analysis/reanalysis';
 import { createSaveFindings } from '@/analysis/saveFindings';
+import { createBackupService } from '@/backup/backupService';
 import { createCameraService } from '@/camera/cameraService';
 import { createLockedReceiving } from '@/camera/lockedReceiving';
 import { createBurstService } from '@/culling/burstService';
@@ -31,6 +32,7 @@ import { createRemovalService } from '@/removal/removalService';
 import { createSweeper } from '@/removal/sweeper';
 import { createReportService } from '@/report/reportService';
 import { openServiceContext } from '@/serviceContext';
+import { createCleanUpService } from '@/storage/cleanUpService';
 import { createUsageService } from '@/storage/usageService';
 import { createAcceptReview } from '@/taxa/acceptReview';
 import { createTaxaService } from '@/taxa/taxaService';
@@ -131,6 +133,8 @@ export async function createCore(ports: CorePorts) {
     marks: createMarkService(context).api,
     names,
     removal: createRemovalService(context, sweeper).api,
+    cleanUp: createCleanUpService(context, sweeper).api,
+    backup: createBackupService(context, { imports, intake, queue, sweeper }).api,
   };
 
   /** Resolves when every photo that has come in is filed and, where it can be, analysed. */

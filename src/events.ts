@@ -17,6 +17,7 @@ export type Topic =
   | 'trips'
   | 'photos'
   | 'lifeList'
+  | 'backup'
   | 'imports';
 
 export type CoreEvent =

@@ -41,6 +41,7 @@ export function createNodePorts(options: NodePortsOptions): {
   const files = standIns.storage.wrap(createNodeFiles(options.dataDir));
   const ports: CorePorts = {
     sql: createNodeSql(files.nativePath(DATABASE_NAME)),
+    openSql: async (path) => createNodeSql(path),
     files,
     assets: createNodeAssets(files),
     sockets: createNodeSockets(files),

@@ -12,12 +12,8 @@ export type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Re
 
 export type Database = { db: Db; transact: Transact; close(): Promise<void> };
 
-const PRAGMAS = [
-  'busy_timeout = 5000',
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'foreign_keys = ON',
-];
+const PRAGMAS = ['busy_timeout = 5000', 'foreign_keys = ON'];
+const DURABLE = ['journal_mode = WAL', 'synchronous = FULL'];
 
 function drizzleOver(run: SqlPort['run']): Db {
   return drizzle(async (text, params, method) => {
@@ -27,7 +23,8 @@ function drizzleOver(run: SqlPort['run']): Db {
   });
 }
 
-export async function openDatabase(port: SqlPort): Promise<Database> {
+/** Leaves the schema as it finds it. */
+export async function connect(port: SqlPort, pragmas: string[]): Promise<Database> {
   // There is one connection, so a statement from elsewhere would join an open transaction and be
   // rolled back with it. Everything therefore takes turns.
   const inTurn = createSerial();
@@ -48,8 +45,12 @@ export async function openDatabase(port: SqlPort): Promise<Database> {
       }
     });
 
-  for (const pragma of PRAGMAS) await port.run(`pragma ${pragma}`, []);
-  const database = { db, transact, close: () => inTurn(() => port.close()) };
+  for (const pragma of [...PRAGMAS, ...pragmas]) await port.run(`pragma ${pragma}`, []);
+  return { db, transact, close: () => inTurn(() => port.close()) };
+}
+
+export async function openDatabase(port: SqlPort): Promise<Database> {
+  const database = await connect(port, DURABLE);
   await migrate(database);
   return database;
 }

@@ -23,15 +23,19 @@ const firstPicture = (condition: SQL) => sql`(
   select id from photos where tripId = trips.id and thumbPath not null and ${condition}
   order by takenAt, stem limit 1)`;
 
+const birdlessCover = sql`coalesce(${firstPicture(sql`mark <> 'reject'`)}, ${firstPicture(sql`true`)})`;
+
+/** In a query on `trips`. */
+export const tripCoverPhotoId = sql`coalesce(
+  (select photoId from detections where id = ${bestBird}), ${birdlessCover})`;
+
 const figures = jsonObject<TripFigures>({
   photos: sql`(select count(*) from photos where tripId = trips.id)`,
   picks: sql`(select count(*) from photos where tripId = trips.id and mark = 'pick')`,
   species: sql`(select count(*) from sightings where tripId = trips.id and counted)`,
   lifers: countLifers('confirmed'),
   possibleLifers: countLifers('pending'),
-  cover: sql`json(coalesce(
-    ${frameOfBird(bestBird)},
-    ${frameOfPhoto(sql`coalesce(${firstPicture(sql`mark <> 'reject'`)}, ${firstPicture(sql`true`)})`)}))`,
+  cover: sql`json(coalesce(${frameOfBird(bestBird)}, ${frameOfPhoto(birdlessCover)}))`,
 }).mapWith((json: string): TripFigures => JSON.parse(json));
 
 const summaries = (db: Db) => db.select({ trip: getTableColumns(trips), figures }).from(trips);

@@ -32,3 +32,5 @@ export { exporting } from './en/exporting';
 export { lifeList } from './en/lifeList';
 export { species } from './en/species';
 export { seenBefore } from './en/seenBefore';
+export { cleanUp } from './en/cleanUp';
+export { backup } from './en/backup';

@@ -78,6 +78,7 @@ export function createImportService(context: ServiceContext, parts: Parts) {
     api,
     /** Resolves when no import is running. */
     idle: runner.idle,
+    hold: runner.hold,
     summarized: closingLines.idle,
 
     async start(): Promise<void> {

@@ -60,6 +60,7 @@ export function createRunner(context: ServiceContext, { intake, sweeper, onCompl
   return {
     wake: worker.wake,
     idle: worker.idle,
+    hold: worker.hold,
 
     /** Goes on with what was running when the app last ended. */
     async start(): Promise<void> {

@@ -22,7 +22,8 @@ export async function openPhonePorts(): Promise<CorePorts> {
   await prepareStorage();
   const inference = createPhoneInference();
   return {
-    sql: await openPhoneSql(phoneFiles.nativePath('')),
+    sql: await openPhoneSql(phoneFiles.nativePath('pinfeather.db')),
+    openSql: openPhoneSql,
     files: phoneFiles,
     assets: phoneAssets,
     sockets: createPhoneSockets(phoneFiles),

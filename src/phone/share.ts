@@ -10,9 +10,10 @@ import { nativePath, uriOf } from './storage';
 /** Android refuses a share while another is open. */
 const inTurn = createSerial();
 
-/** Other apps see a file's own name, so they get a copy that has the wanted one. */
+/** Other apps see a file's own name, so unless that is the wanted one they get a copy. */
 export function share({ uri, name, mimeType }: SharedFile): Promise<void> {
   return inTurn(async () => {
+    if (nativePath(uri).endsWith(`/${name}`)) return shareAsync(uriOf(uri), { mimeType });
     const outbox = nativePath(`${Paths.cache.uri}outbox`);
     const copy = `${outbox}/${name.replaceAll('/', '-')}`;
     // The last copy stays until now, since the other app may read it after the sheet has closed.

@@ -2,8 +2,13 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlPort, SqlValue } from '@/ports/sql';
 
-export async function openPhoneSql(nativeFolder: string): Promise<SqlPort> {
-  const database = await openDatabaseAsync('pinfeather.db', {}, nativeFolder);
+export async function openPhoneSql(nativePath: string): Promise<SqlPort> {
+  const nameAt = nativePath.lastIndexOf('/') + 1;
+  const database = await openDatabaseAsync(
+    nativePath.slice(nameAt),
+    {},
+    nativePath.slice(0, nameAt),
+  );
   return {
     async run(text, params) {
       const statement = await database.prepareAsync(text);

@@ -21,6 +21,8 @@ import type { SqlPort } from './sql';
 /** Everything that an entry point hands to the core. */
 export type CorePorts = {
   sql: SqlPort;
+  /** A further connection, to the database file at that native path. */
+  openSql(nativePath: string): Promise<SqlPort>;
   files: FilesPort;
   assets: AssetsPort;
   sockets: SocketsPort;

@@ -1,3 +1,4 @@
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </SettingsCard>
             <LifeListSettings />
             <StorageSettings />
+            <BackupSettings />
             <ModelSettings status={models} />
             <TaxaSettings />
             <DemoSettings />

@@ -6,8 +6,11 @@ import { createSerial } from '@/utils/serial';
 
 export type SettingsService = {
   current(): Settings;
-  /** Rejects, changing nothing, when a value is out of range or cannot be saved. */
-  update(change: Partial<Settings>): Promise<Settings>;
+  /**
+   * Rejects, changing nothing, when a value is out of range or cannot be saved. `save` is for a
+   * caller that writes the settings in a transaction of its own.
+   */
+  update(change: Partial<Settings>, save?: (next: Settings) => Promise<void>): Promise<Settings>;
 };
 
 export async function createSettingsService(db: Db, events: Events): Promise<SettingsService> {
@@ -16,10 +19,10 @@ export async function createSettingsService(db: Db, events: Events): Promise<Set
 
   return {
     current: () => current,
-    update: (change) =>
+    update: (change, save = (next) => writeSettings(db, next)) =>
       inTurn(async () => {
         const next = settingsSchema.parse({ ...current, ...change });
-        await writeSettings(db, next);
+        await save(next);
         current = next;
         events.changed('settings');
         return next;

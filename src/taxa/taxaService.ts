@@ -1,16 +1,14 @@
 import { findTaxa, listLineages } from '@/db/taxa';
-import { dismissReview, listRetiredSpecies, listReviews, writeChanges } from '@/db/taxaChanges';
-import { countSpecies, readEdition, writeList } from '@/db/taxaList';
+import { dismissReview, listReviews } from '@/db/taxaChanges';
+import { countSpecies, readEdition } from '@/db/taxaList';
 import { createHostClient, FetchError } from '@/models/hostClient';
 import type { FetchFailure } from '@/models/modelStatus';
 import type { ServiceContext } from '@/serviceContext';
 import type { Taxon, TaxonReview } from '@/types/taxon';
 
-import bundledEdition from '../../assets/taxa/taxa-edition.json';
 import { fetchNewerList, INCOMING_FOLDER } from './fetchList';
+import { installBundledList, installList } from './installList';
 import { searchTaxa } from './searchTaxa';
-import { traceChanges } from './successors';
-import type { Edition, TaxonList } from './taxonList';
 
 const MAX_RESULTS = 60;
 
@@ -27,18 +25,9 @@ export type TaxaRefresh =
   | { outcome: 'updated'; reviews: TaxonReview[] }
   | { outcome: 'failed'; reason: FetchFailure };
 
-/** Required only when it is to be written, so that other launches never evaluate its 2 MB. */
-const loadBundledList = (): TaxonList => require('../../assets/taxa/taxa.json');
-
 export async function createTaxaService({ ports, db, transact, events, onClose }: ServiceContext) {
   const closing = new AbortController();
   let refreshing: Promise<TaxaRefresh> | null = null;
-
-  const install = (edition: Edition, list: TaxonList) =>
-    transact(async (tx) => {
-      await writeList(tx, edition, list);
-      await writeChanges(tx, traceChanges(await listRetiredSpecies(tx), list));
-    });
 
   async function status(): Promise<TaxaStatus> {
     return {
@@ -52,7 +41,7 @@ export async function createTaxaService({ ports, db, transact, events, onClose }
     try {
       const newer = await fetchNewerList(createHostClient(ports, closing.signal), await status());
       if (!newer) return { outcome: 'upToDate' };
-      await install(newer.edition, newer.list);
+      await installList({ db, transact }, newer.edition, newer.list);
       events.changed('taxa', 'photos', 'lifeList');
       return { outcome: 'updated', reviews: await listReviews(db) };
     } catch (error) {
@@ -63,9 +52,7 @@ export async function createTaxaService({ ports, db, transact, events, onClose }
     }
   }
 
-  if ((await readEdition(db)).revision < bundledEdition.revision) {
-    await install(bundledEdition, loadBundledList());
-  }
+  await installBundledList({ db, transact });
   onClose(() => {
     closing.abort();
     return Promise.allSettled([refreshing]);

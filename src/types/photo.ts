@@ -17,7 +17,13 @@ export type MarkChange = { photoId: string; mark: Mark };
 
 /** Why a photo is failed. */
 export type PhotoError =
-  'empty' | 'truncated' | 'unreadable' | 'noPreview' | 'interrupted' | 'analysisFailed';
+  | 'empty'
+  | 'truncated'
+  | 'unreadable'
+  | 'noPreview'
+  | 'interrupted'
+  | 'analysisFailed'
+  | 'notOnPhone';
 
 export type Detection = {
   id: string;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CleanUpSheet } from '@/components/cleanUp/CleanUpSheet';
 import { Button } from '@/components/kit/Button';
 import { RowCard } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
@@ -53,6 +54,7 @@ export function CheckLine() {
   const allowLocation = useAllowLocation();
   const open = useAppSelector((state) => state.field.checksOpen);
   const [downloadOpen, setDownloadOpen] = useState(false);
+  const [cleaning, setCleaning] = useState(false);
   const facts = useFieldChecks();
   const models = useModelStatus();
 
@@ -68,6 +70,7 @@ export function CheckLine() {
   const fixes = {
     systemSettings: () => device.openSystemSettings(),
     cameraSetup: () => navigation.navigate('CameraSetup'),
+    freeUp: () => setCleaning(true),
     turnOnLocation: allowLocation.run,
     allowLocation: allowLocation.run,
     getModels: () => setDownloadOpen(true),
@@ -100,6 +103,7 @@ export function CheckLine() {
         </Touchable>
         {open && checks.map((check) => <CheckRow key={check.id} check={check} fixes={fixes} />)}
       </RowCard>
+      {cleaning && <CleanUpSheet onClose={() => setCleaning(false)} />}
       <DownloadSheet
         status={models.data}
         open={downloadOpen}

@@ -12,7 +12,9 @@ export function RetryPhoto({ photoId }: { photoId: string }) {
     await core.photos.retry([photoId]);
     // A file with no picture in it fails again at once, which would look like a dead button.
     const photo = await core.photos.get(photoId);
-    if (photo?.analysisState === 'failed') toast(t('field.stillDamaged'), { tone: 'error' });
+    if (photo?.analysisState !== 'failed') return;
+    const absent = photo.error === 'notOnPhone';
+    toast(t(absent ? 'photo.error.notOnPhone' : 'field.stillDamaged'), { tone: 'error' });
   });
 
   return (

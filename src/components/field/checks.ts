@@ -9,6 +9,7 @@ export type Facts = Awaited<ReturnType<Core['field']['checks']>>;
 export type Fix =
   | 'systemSettings'
   | 'cameraSetup'
+  | 'freeUp'
   | 'turnOnLocation'
   | 'allowLocation'
   | 'getModels'
@@ -56,7 +57,7 @@ function camera({ camera: { state, server, problem }, skippedUploads }: Facts): 
 function storage({ storage: { freeBytes, low } }: Facts): Finding {
   const key = low ? 'checks.storageLow' : 'checks.storageFine';
   const help = t(`${key}.help`, { free: formatBytes(freeBytes) });
-  return low ? found('problem', t(key), help, 'systemSettings') : found('ok', t(key), help);
+  return low ? found('problem', t(key), help, 'freeUp') : found('ok', t(key), help);
 }
 
 function location(facts: Facts): Finding {

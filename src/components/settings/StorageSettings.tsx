@@ -1,3 +1,7 @@
+import { useState } from 'react';
+
+import { CleanUpSheet } from '@/components/cleanUp/CleanUpSheet';
+import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Note } from '@/components/kit/Note';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
@@ -8,14 +12,27 @@ import { SettingsCard } from './SettingsCard';
 import { StorageBar } from './StorageBar';
 
 export function StorageSettings() {
+  const [cleaning, setCleaning] = useState(false);
   const query = useCoreQuery(['storage.usage'], (core) => core.storage.usage(), ['storage']);
   const low = query.data && isStorageLow(query.data.bytes.free);
   return (
-    <SettingsCard
-      title={t('settings.storage')}
-      after={low && <Note testID="storage.low" tone="warning" message={t('settings.storageLow')} />}
-    >
-      <Loaded query={query}>{(usage) => <StorageBar usage={usage} />}</Loaded>
-    </SettingsCard>
+    <>
+      <SettingsCard
+        title={t('settings.storage')}
+        after={
+          low && <Note testID="storage.low" tone="warning" message={t('settings.storageLow')} />
+        }
+      >
+        <Loaded query={query}>{(usage) => <StorageBar usage={usage} />}</Loaded>
+        <ListRow
+          testID="settings.cleanUp"
+          icon="broom"
+          label={t('cleanUp.title')}
+          detail={t('cleanUp.rowDetail')}
+          onPress={() => setCleaning(true)}
+        />
+      </SettingsCard>
+      {cleaning && <CleanUpSheet onClose={() => setCleaning(false)} />}
+    </>
   );
 }

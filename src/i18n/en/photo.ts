@@ -25,4 +25,5 @@ export const photo = {
   'error.noPreview': 'This RAW file holds no preview to show.',
   'error.interrupted': 'Scoring was interrupted too many times.',
   'error.analysisFailed': 'Something went wrong while scoring it.',
+  'error.notOnPhone': 'Its file isn’t on this phone. Import it again to get a score.',
 } as const;

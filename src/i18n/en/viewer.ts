@@ -16,7 +16,7 @@ export const viewer = {
   gone: 'This photo has been deleted.',
   emptyTitle: 'No photos here now',
   empty: 'They may have been scored, renamed or moved since.',
-  cleanedUp: 'Only a small preview is left on this phone.',
+  cleanedUp: 'Only a small preview is left on this phone. Import it again to see it in full.',
   loadingDetail: 'Loading detail',
   previewOnly: 'Preview only',
 
