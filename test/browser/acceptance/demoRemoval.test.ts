@@ -14,20 +14,36 @@ test('acceptance 12: removing the demo takes its trip away and leaves the life l
   });
   const { page } = app;
   const before = await everything(app);
-  expect(before.rows.lifeEntries).toHaveLength(2);
 
-  await tap(page, 'header.settings');
+  async function seeOwnLifeList() {
+    await tap(page, 'tab.LifeList');
+    await see(page, 'lifeList.row', 'Common Kingfisher');
+    const cover = await shown(page, 'lifeList.row').locator('img').getAttribute('src');
+    expect(before.files.some((own) => cover?.endsWith(own))).toBe(true);
+    await see(page, 'lifer.card', 'Purple Heron');
+    const counts = ['lifeList.row', 'lifer.card'].map((id) => shown(page, id).count());
+    expect(await Promise.all(counts)).toEqual([1, 1]);
+  }
+  // The tabs behind the one in front keep their headers in the page.
+  const openSettings = () => page.getByRole('button', { name: 'Settings', exact: true }).click();
+
+  await openSettings();
   await tap(page, 'demo.open');
   await see(page, 'trip.pill', '7 lifers');
-  expect((await everything(app)).rows.lifeEntries).toEqual(before.rows.lifeEntries);
-
   await tap(page, 'header.back');
+  await see(page, 'settings.screen');
+  await tap(page, 'header.back');
+  await seeOwnLifeList();
+  await tap(page, 'tab.Journal');
+  await see(page, 'journal.list', 'Demo morning');
+
+  await openSettings();
   await tap(page, 'demo.remove');
   await tap(page, 'dialog.confirm');
   await seeNo(page, 'demo.remove');
   await tap(page, 'header.back');
-  await tap(page, 'tab.Journal');
-  await see(page, 'journal.open', 'Saturday morning');
-  expect(await shown(page, 'journal.list', 'Demo').count()).toBe(0);
+  await see(page, 'journal.list', 'Saturday morning');
+  await seeNo(page, 'journal.list', 'Demo morning');
+  await seeOwnLifeList();
   expect(await everything(app)).toEqual(before);
 });

@@ -17,6 +17,7 @@ import { createRoot } from '@/phone/createRoot';
 import { palettes } from '@/theme';
 
 import { sendShots } from '../../../dev/camera/testCamera';
+import { createNodeAssets } from '../../../dev/node/assets';
 import { sampleShot } from '../../../dev/samples/shots';
 import { afterTest } from '../../support/cleanups';
 import { installPhone } from '../doubles/phone';
@@ -81,11 +82,18 @@ test('the entry opens the app, which shows a shot from a camera and each of its 
   await screen.findByTestId('onboarding.screen');
   const { core, idle, close }: RunningCore = await createCore.mock.results[0]!.value;
   afterTest(close);
-  await press('onboarding.later');
+  // Here a required picture is only a number, so the demo's come from the checkout.
+  const [ports] = createCore.mock.lastCall!;
+  jest.spyOn(ports.assets, 'copy').mockImplementation(createNodeAssets(ports.files).copy);
+  for (const step of ['demo.open', 'demo.note', 'demo.remove', 'dialog.confirm']) await press(step);
   expect(await screen.findByTestId('field.screen')).toHaveStyle({
     backgroundColor: palettes.day.page,
   });
   expect(mockSplash.shown).toBe(false);
+
+  await press('header.settings');
+  await screen.findByTestId('storage.free');
+  for (const step of ['settings.about', 'header.back', 'header.back']) await press(step);
 
   const bytes = await sampleShot('tawny-owl', { width: 320, takenAt: Date.now() });
   await act(async () => {
