@@ -38,7 +38,7 @@ export function Overview({ counts, verdicts }: Props) {
       <BigCount
         testID="lifeList.count"
         count={confirmed}
-        label={t('lifeList.photographed')}
+        label={t('lifeList.total')}
         detail={confirmed > 0 ? t('lifeList.families', { count: families }) : t('lifeList.noneYet')}
         art={<FeatherMark size={64} tone="gold" />}
       />

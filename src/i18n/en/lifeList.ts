@@ -1,7 +1,7 @@
 export const lifeList = {
   title: 'Life List',
   tabWaiting: 'Life List, {count} to confirm',
-  photographed: 'species photographed',
+  total: 'species on your life list',
   families: { one: 'In {count} family', other: 'In {count} families' },
   noneYet: 'Confirm a lifer to start your list',
   search: 'Search name, family or order',
