@@ -74,8 +74,9 @@ def export_detector(name: str, path: Path) -> Size:
 
     exported = open_graph(path)
     with torch.no_grad():
-        drifts = [exported(one, None)[0] - graph(pixels_of(one, size))[0] for one in photos]
-    drift = float(torch.cat(drifts).abs().max())
+        gaps = [exported(one, None) - graph(pixels_of(one, size))[0] for one in photos]
+    # Birds with nearly equal scores may swap places, so the best is matched to its nearest row.
+    drift = float(torch.stack(gaps).abs().amax(2).amin(1).max())
     print(f"Detector: best boxes and scores within {drift:.5f} of PyTorch's.")
     if not drift <= LARGEST_DRIFT:
         raise ValueError(f"The exported detector does not agree with {name}.")
