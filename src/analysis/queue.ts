@@ -119,6 +119,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
 
   return {
     idle: worker.idle,
+    hold: worker.hold,
     async start(): Promise<void> {
       await resetUnfinished(db, waitingState(ports));
       events.onChanged(['photos', 'models'], worker.wake);

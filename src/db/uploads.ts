@@ -23,6 +23,10 @@ export async function insertUpload(db: Db, upload: UploadRow): Promise<void> {
   await db.insert(uploads).values(upload);
 }
 
+export async function renameUpload(db: Db, path: string, name: string): Promise<void> {
+  await db.update(uploads).set({ name }).where(eq(uploads.path, path));
+}
+
 export async function deleteUpload(db: Db, id: string): Promise<void> {
   await db.delete(uploads).where(eq(uploads.id, id));
 }

@@ -1,0 +1,100 @@
+import type { Db } from '@/db/database';
+import { renameFile } from '@/db/photoFiles';
+import {
+  deleteUpload,
+  findOldestUpload,
+  insertUpload,
+  renameUpload,
+  type UploadRow,
+} from '@/db/uploads';
+import type { ServiceContext } from '@/serviceContext';
+import { allEnded } from '@/utils/allEnded';
+import { createWorker } from '@/utils/worker';
+
+import type { Arrival, Outcome } from './arrival';
+import { inspectFile } from './inspectFile';
+import { originalPath } from './paths';
+
+export type Upload = {
+  tempPath: string;
+  name: string;
+  /** The sender gave up on it, so it is kept only if it turns out to be whole. */
+  wholeOnly?: boolean;
+};
+
+/** Makes what a camera sends safe at once, and hands it to `add` afterwards. */
+export function createUploads(
+  { ports, db, transact, events, onClose }: ServiceContext,
+  add: (arrival: Arrival) => Promise<Outcome>,
+) {
+  const { files, random, clock } = ports;
+  const beingSaved = new Set<string>();
+  let skipped = 0;
+
+  /**
+   * The file and its row wait for the disk side by side. A kill between them leaves a row with no
+   * file, of an upload that was never acknowledged.
+   */
+  async function save(tempPath: string, upload: UploadRow): Promise<void> {
+    try {
+      await allEnded([files.move(tempPath, upload.path), insertUpload(db, upload)]);
+    } catch (error) {
+      await files.remove(upload.path);
+      throw error;
+    }
+  }
+
+  const worker = createWorker(async () => {
+    const upload = await findOldestUpload(db);
+    if (!upload || beingSaved.has(upload.id)) return false;
+    const settle = (tx: Db) => deleteUpload(tx, upload.id);
+    if (!(await files.stat(upload.path))) await settle(db);
+    else if ((await add({ ...upload, source: 'ftp', settle })).kind === 'skipped') {
+      skipped += 1;
+      events.changed('photos');
+    }
+    return true;
+  }, ports.onError);
+  onClose(worker.stop);
+
+  return {
+    /** Goes on with uploads that an earlier run acknowledged and did not get to. */
+    start: worker.wake,
+    idle: worker.idle,
+    hold: worker.hold,
+    /** Uploads since launch that were not photos. */
+    skippedUploads: () => skipped,
+
+    /**
+     * Resolves, with where the upload lies, once it would survive a kill. Reading and filing follow
+     * by themselves, and remove it again if it is a duplicate or no photo.
+     */
+    async receive({ tempPath, name, wholeOnly }: Upload): Promise<string | null> {
+      if (wholeOnly && (await inspectFile(files, { path: tempPath, name }))?.truncated) {
+        await files.remove(tempPath);
+        return null;
+      }
+      const id = random.uuid();
+      const path = originalPath(id, name);
+      beingSaved.add(id);
+      try {
+        await save(tempPath, { id, name, path, arrivedAt: clock.now() });
+        return path;
+      } finally {
+        beingSaved.delete(id);
+        worker.wake();
+      }
+    },
+
+    /** Some clients upload under a temporary name and give the real one afterwards. */
+    async rename(path: string, name: string): Promise<void> {
+      await worker.hold(() =>
+        transact(async (tx) => {
+          await renameUpload(tx, path, name);
+          await renameFile(tx, path, name);
+        }),
+      );
+      events.changed('photos');
+    },
+  };
+}
