@@ -3,8 +3,6 @@ import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 import bundled from './migrations/all.json';
 
-export class NewerSchemaError extends Error {}
-
 /** Applies each missing migration whole or not at all, so a kill midway loses nothing. */
 export async function migrate(
   { db, transact }: Pick<Database, 'db' | 'transact'>,
@@ -12,9 +10,7 @@ export async function migrate(
 ): Promise<void> {
   const [version] = await db.get<[number]>(sql`pragma user_version`);
   if (version > migrations.length) {
-    throw new NewerSchemaError(
-      'This journal was saved by a newer Pinfeather. Update the app to open it.',
-    );
+    throw new Error('This journal was saved by a newer Pinfeather. Update the app to open it.');
   }
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;

@@ -1,7 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { Database, Db } from '../database';
-import { migrate, NewerSchemaError } from '../migrate';
+import { migrate } from '../migrate';
+import bundled from '../migrations/all.json';
 import { claimedPaths, isPhotoPath } from './paths';
 import type { Side } from './tables';
 
@@ -15,17 +16,13 @@ const activeParts = sql`
   select 1 from main.sqlite_schema where type not in ('table', 'index') or rootpage = 0`;
 
 /** Checks the database of a backup, and migrates it to this version's schema. */
-export async function upgradeRecords(records: Database, migrations?: string[][]) {
+export async function upgradeRecords(records: Database, migrations: string[][] = bundled) {
   const { db } = records;
   const [version] = await db.get<[number]>(sql`pragma user_version`);
+  if (version > migrations.length) return 'newer';
   const [verdict] = await db.get<[string]>(sql`pragma quick_check(1)`);
   if (version < 1 || verdict !== 'ok' || (await findsAny(db, activeParts))) return 'damaged';
-  try {
-    await migrate(records, migrations);
-  } catch (error) {
-    if (error instanceof NewerSchemaError) return 'newer';
-    throw error;
-  }
+  await migrate(records, migrations);
   // The checks that follow may read an index in place of its table, so the two must agree.
   await db.run(sql`reindex`);
   return (await findsAny(db, sql`select 1 from pragma_foreign_key_check`)) ? 'damaged' : 'sound';

@@ -8,7 +8,7 @@ export const backup = {
   holds:
     'One file holds your trips, life list, marks, scores, settings and a small preview of each photo.',
   covers: 'Full-size covers',
-  coversDetail: 'One photo for each species and trip · {size}',
+  coversDetail: 'Adds {size}: one photo for each species and trip',
   noFiles: 'It doesn’t hold your photo files, so keep those on a card or computer.',
   onlyCovers:
     'Apart from the covers, it doesn’t hold your photo files. Keep those on a card or computer.',

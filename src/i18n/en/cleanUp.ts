@@ -1,6 +1,6 @@
 export const cleanUp = {
   title: 'Free up space',
-  rowDetail: 'Remove the files of rejects or old trips',
+  rowDetail: 'From rejects or old trips',
   rejects: 'Rejects',
   oldTrips: 'Old trips, all but the keepers',
   olderThan: 'Trips older than',
@@ -19,7 +19,7 @@ export const cleanUp = {
     other: 'Remove the files of {count} photos?',
   },
   consequence:
-    'This frees {size} and can’t be undone. Your memory cards and photo library aren’t touched, so importing from them again brings the files back.',
+    'This frees {size} and can’t be undone. Your memory cards and photo library aren’t touched. A file that is still there can be imported again.',
   unculled: {
     one: '{count} trip has no Picks or Flags yet, so only its covers and firsts keep their files.',
     other:
