@@ -10,6 +10,7 @@ const BIRDS_OFFERED = 5;
 
 /** Birds of the pretend phone's own marsh lead. The gosling and farm duck are too odd to show. */
 const BY_PREFERENCE: SampleName[] = [
+  'common-kingfisher',
   'purple-heron',
   'eurasian-spoonbill',
   'mute-swan',

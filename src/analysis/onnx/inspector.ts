@@ -1,6 +1,7 @@
 import type { InferenceSession } from 'onnxruntime-common';
 
 import type { Picture } from '@/ports/pixels';
+import { expand } from '@/rules/boxes';
 import type { Box, Size } from '@/types/geometry';
 
 import { openBackbone } from './backbone';
@@ -10,6 +11,7 @@ import {
   boxFromEdges,
   boxIn,
   cropRegion,
+  enclose,
   overlap,
   pointIn,
   regionAround,
@@ -21,6 +23,10 @@ const CROP_SIZE: Size = { width: 224, height: 224 };
 const MASK_SIDE = 32;
 /** The pack's verdicts are calibrated so that this is where each one turns. */
 const LIKELY = 0.5;
+/** In a burst, a verdict on the edge stays as it was, and so does not flicker from frame to frame. */
+const STICKINESS = 0.2;
+/** The corners of a head box are air; this much in from each side is bird. */
+const HEAD_MARGIN = 0.2;
 /** Below this, a better crop would not turn what was seen into a bird. */
 const HOPELESS = 0.05;
 const MOST_CROPS = 3;
@@ -38,10 +44,24 @@ export type Sighting = BirdAnatomy & {
   appearance: Float32Array;
 };
 
-/** Looks closely at a place where a bird may be. Null when there is none. */
-export type Inspector = (picture: Picture, guess: Box) => Promise<Sighting | null>;
+/** Looks closely where a bird may be; null if there is none. `before` is it in the last frame. */
+export type Inspector = (
+  picture: Picture,
+  guess: Box,
+  before?: Sighting,
+) => Promise<Sighting | null>;
 
-function readSighting(results: InferenceSession.ReturnType, region: Box, picture: Size): Sighting {
+function verdict(chance: number, before: boolean | undefined): boolean {
+  if (before === undefined || Math.abs(chance - LIKELY) > STICKINESS) return chance >= LIKELY;
+  return before;
+}
+
+function readSighting(
+  results: InferenceSession.ReturnType,
+  region: Box,
+  picture: Size,
+  before?: Sighting,
+): Sighting {
   const verdicts = floats(results, 'verdicts');
   const [birdness = 0, flying = 0, hidden = 0, crossed = 0, eyeSeen = 0, headSeen = 0] = verdicts;
   const [headX = 0, headY = 0, logSide = 0] = floats(results, 'head');
@@ -49,16 +69,17 @@ function readSighting(results: InferenceSession.ReturnType, region: Box, picture
   const side = Math.exp(logSide) * Math.sqrt(region.w * picture.width * region.h * picture.height);
   const middle = pointIn(region, { x: headX, y: headY });
   const headBox = regionAround(middle, side / picture.width, side / picture.height, picture);
-  const headHidden = hidden >= LIKELY;
+  const headHidden = verdict(hidden, before?.headHidden);
+  const body = boxIn(region, boxFromEdges(floats(results, 'box')));
   return {
-    box: boxIn(region, boxFromEdges(floats(results, 'box'))),
+    box: headHidden ? body : enclose(body, expand(headBox, -HEAD_MARGIN)),
     headBox: headHidden && headSeen < LIKELY ? null : headBox,
     eye: headHidden || eyeSeen < LIKELY ? null : pointIn(region, { x: eyeX, y: eyeY }),
     headHidden,
     mask: { box: region, columns: MASK_SIDE, rows: MASK_SIDE, values: floats(results, 'mask') },
     birdness,
-    inFlight: flying >= LIKELY,
-    occluded: crossed >= LIKELY,
+    inFlight: verdict(flying, before?.inFlight),
+    occluded: verdict(crossed, before?.occluded),
     descriptor: floats(results, 'descriptor'),
     appearance: floats(results, 'appearance'),
   };
@@ -68,11 +89,11 @@ export async function createInspector(models: PackModels): Promise<Inspector> {
   const backbone = await openBackbone(models);
   const head = await models.session('anatomy');
 
-  return async (picture, guess) => {
+  return async (picture, guess, before) => {
     let region = cropRegion(guess, picture);
     for (let crops = 1; ; crops++) {
       const results = await head.run(await backbone(picture, region, CROP_SIZE));
-      const sighting = readSighting(results, region, picture);
+      const sighting = readSighting(results, region, picture, before);
       const better = cropRegion(sighting.box, picture);
       const wellFramed =
         overlap(region, better) >= WELL_FRAMED.overlap &&

@@ -11,12 +11,21 @@ export function boxFromEdges([left = 0, top = 0, right = 0, bottom = 0]: Iterabl
   return { x: left, y: top, w: Math.max(0, right - left), h: Math.max(0, bottom - top) };
 }
 
-export function intersect(a: Box, b: Box): Box {
+function intersect(a: Box, b: Box): Box {
   return boxFromEdges([
     Math.max(a.x, b.x),
     Math.max(a.y, b.y),
     Math.min(a.x + a.w, b.x + b.w),
     Math.min(a.y + a.h, b.y + b.h),
+  ]);
+}
+
+export function enclose(a: Box, b: Box): Box {
+  return boxFromEdges([
+    Math.min(a.x, b.x),
+    Math.min(a.y, b.y),
+    Math.max(a.x + a.w, b.x + b.w),
+    Math.max(a.y + a.h, b.y + b.h),
   ]);
 }
 

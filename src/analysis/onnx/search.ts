@@ -5,13 +5,14 @@ import type { Box, Point, Size } from '@/types/geometry';
 import type { BirdAnatomy } from './birdAnatomy';
 import type { BirdFinder, Proposal } from './birdFinder';
 import type { Inspector, Sighting } from './inspector';
-import { overlap, regionAround, shareInside, WHOLE_PICTURE } from './regions';
+import { enclose, overlap, regionAround, shareInside, WHOLE_PICTURE } from './regions';
 
 /** Each bird costs a crop pass, so a flock is represented by its clearest members. */
-export const MOST_BIRDS = 12;
+const MOST_BIRDS = 12;
 /** After this many false leads in one scan, the rest of its faint proposals are passed over. */
 const MOST_FALSE_LEADS = 3;
 const AIMED_SHARE = 0.4;
+const FLOCK_MARGIN = 1.5;
 /** A little over half, so that a small bird on the line between two quarters is whole in one. */
 const QUARTER_SHARE = 0.55;
 /** A smaller picture has no detail that its first scan did not see. */
@@ -28,6 +29,15 @@ function scanRounds(picture: Size, focusPoint: Point | null): Box[][] {
     [regionAround(focusPoint ?? centreOf(WHOLE_PICTURE), AIMED_SHARE, AIMED_SHARE, picture)],
     CORNERS.map((corner) => regionAround(corner, QUARTER_SHARE, QUARTER_SHARE, picture)),
   ];
+}
+
+/** Small birds in company stand too close together for one scan to tell them all apart. */
+function flockRegion(birds: Placed[], picture: Size): Box | null {
+  if (birds.length < 2) return null;
+  const flock = birds.map(({ box }) => box).reduce(enclose);
+  const reach = (length: number) => Math.max(FLOCK_MARGIN * length, AIMED_SHARE);
+  const region = regionAround(centreOf(flock), reach(flock.w), reach(flock.h), picture);
+  return areaOf(region) < 0.5 ? region : null;
 }
 
 function isOnBird({ mask }: BirdAnatomy, point: Point): boolean {
@@ -80,6 +90,8 @@ export function createSearch(find: BirdFinder, inspect: Inspector): Search {
       for (const region of round) await followUp(await find(picture, region));
       if (birds.length > 0) break;
     }
+    const flock = birds.length < MOST_BIRDS && flockRegion(birds, picture);
+    if (flock) await followUp(await find(picture, flock));
     return birds
       .filter((image) => !birds.some((bird) => isReflection(image, bird)))
       .sort((a, b) => areaOf(b.box) - areaOf(a.box));

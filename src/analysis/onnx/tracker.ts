@@ -8,7 +8,7 @@ import { overlap, regionAround } from './regions';
 import { isSameBird, type Search } from './search';
 
 /** Two sightings this alike show one bird in one place. See docs/analysis.md. */
-const SAME_APPEARANCE = 0.8;
+const SAME_APPEARANCE = 0.75;
 /** A long burst is searched again now and then, for birds that have flown in. */
 export const FRAMES_BETWEEN_SEARCHES = 10;
 /** A head that seems to change size by less than this has only been measured a little differently. */
@@ -72,7 +72,7 @@ export function createTracker(search: Search, inspect: Inspector, newId: () => s
     if (frame.birds.length === 0 || frame.sinceSearch >= FRAMES_BETWEEN_SEARCHES) return null;
     const birds: Followed[] = [];
     for (const before of frame.birds) {
-      const now = await inspect(picture, before.sighting.box);
+      const now = await inspect(picture, before.sighting.box, before.sighting);
       if (!now || likeness(now, before.sighting) < SAME_APPEARANCE) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
       birds.push(carryOn(before, now, picture));
