@@ -54,6 +54,13 @@ export async function changeJob(
   return job ?? null;
 }
 
+export async function dismissResultsInTrip(db: Db, tripId: string): Promise<void> {
+  await db
+    .update(importJobs)
+    .set({ seen: true })
+    .where(and(eq(importJobs.tripId, tripId), eq(importJobs.state, 'complete')));
+}
+
 export async function noteCopies(db: Db, importId: string, paths: string[]): Promise<void> {
   await db
     .insert(pickedCopies)

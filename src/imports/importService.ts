@@ -1,5 +1,5 @@
 import { listImportFiles, relocateImportFiles } from '@/db/importFiles';
-import { changeJob, deleteOldImports, findJob, listUnseenJobs, noteCopies } from '@/db/importJobs';
+import { changeJob, findJob, listUnseenJobs, noteCopies } from '@/db/importJobs';
 import { findImportResult, listFailures } from '@/db/importResults';
 import type { Paging } from '@/db/tripSummaries';
 import type { Intake } from '@/photos/intake';
@@ -20,7 +20,7 @@ import { createRunner } from './runner';
 type Parts = { intake: Intake; filing: Filing; sweeper: Sweeper; announcer: Announcer };
 
 export function createImportService(context: ServiceContext, parts: Parts) {
-  const { ports, db, transact, events } = context;
+  const { ports, db, events } = context;
   const { intake, filing, sweeper, announcer } = parts;
   const drafts = createDrafts(context, filing, sweeper);
   const closingLines = createClosingLines(context, announcer);
@@ -80,11 +80,6 @@ export function createImportService(context: ServiceContext, parts: Parts) {
     idle: runner.idle,
     hold: runner.hold,
     summarized: closingLines.idle,
-
-    async start(): Promise<void> {
-      await transact(deleteOldImports);
-      sweeper.wake();
-      await runner.start();
-    },
+    start: runner.start,
   };
 }

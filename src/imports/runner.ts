@@ -1,5 +1,12 @@
 import { findNextFile, updateImportFile } from '@/db/importFiles';
-import { changeJob, deleteJob, discardCopies, findRunningJob } from '@/db/importJobs';
+import {
+  changeJob,
+  deleteJob,
+  deleteOldImports,
+  discardCopies,
+  findRunningJob,
+  listUnseenJobs,
+} from '@/db/importJobs';
 import type { Intake } from '@/photos/intake';
 import type { Sweeper } from '@/removal/sweeper';
 import type { ServiceContext } from '@/serviceContext';
@@ -7,6 +14,7 @@ import type { ImportJob, Obstacle } from '@/types/import';
 import { createSerial } from '@/utils/serial';
 import { createWorker } from '@/utils/worker';
 
+import { fileDamagedWithNeighbours } from './fileDamaged';
 import { createFileTaker } from './takeFile';
 
 type Parts = { intake: Intake; sweeper: Sweeper; onComplete(jobId: string): void };
@@ -22,6 +30,7 @@ export function createRunner(context: ServiceContext, { intake, sweeper, onCompl
 
   async function complete({ id }: ImportJob): Promise<void> {
     await transact(async (tx) => {
+      await fileDamagedWithNeighbours(tx, id);
       await changeJob(tx, id, ['running', 'paused'], { state: 'complete' });
       await discardCopies(tx, id);
     });
@@ -52,6 +61,22 @@ export function createRunner(context: ServiceContext, { intake, sweeper, onCompl
     return job !== null;
   }
 
+  async function clearUpLastRun(): Promise<void> {
+    await transact(deleteOldImports);
+    const running = await findRunningJob(db);
+    // A job that was paused a moment before the app ended had a file under way too.
+    for (const { id } of await listUnseenJobs(db)) {
+      const file = await findNextFile(db, id);
+      if (!file) continue;
+      await taker.removeStored(file);
+      if (id !== running?.id) continue;
+      const interruptions = file.interruptions + 1;
+      const givenUp = { path: null, error: 'interrupted' } as const;
+      const change = interruptions < MOST_INTERRUPTIONS ? { interruptions } : givenUp;
+      await updateImportFile(db, file, change);
+    }
+  }
+
   const worker = createWorker(() => inTurn(step), ports.onError);
   context.onClose(() => Promise.all([worker.stop(), inTurn(async () => {})]));
   // On a disk so full that not even the pause could be saved, the job still counts as running.
@@ -64,15 +89,9 @@ export function createRunner(context: ServiceContext, { intake, sweeper, onCompl
 
     /** Goes on with what was running when the app last ended. */
     async start(): Promise<void> {
-      const job = await findRunningJob(db);
-      const file = job && (await findNextFile(db, job.id));
-      if (file) {
-        await taker.removeStored(file);
-        const interruptions = file.interruptions + 1;
-        const givenUp = { path: null, error: 'interrupted' } as const;
-        const change = interruptions < MOST_INTERRUPTIONS ? { interruptions } : givenUp;
-        await updateImportFile(db, file, change);
-      }
+      // A full phone cannot write this, and must open all the same.
+      await clearUpLastRun().catch(ports.onError);
+      sweeper.wake();
       worker.wake();
     },
 

@@ -2,10 +2,11 @@ import { cpSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { RESERVED_BYTES } from '@/rules/storage';
+import { DAY } from '@/utils/time';
 
 import { list, startCli } from '../dev/support/cliProcess';
 import { scratchFolder } from '../support/cleanups';
-import { relaunch, startTestCore, type TestCore } from '../support/testCore';
+import { MORNING, relaunch, startTestCore, type TestCore } from '../support/testCore';
 import { until } from '../support/until';
 import {
   beforeCopying,
@@ -61,6 +62,28 @@ test('a paused import stays paused over a relaunch, and resumes where it was', a
   });
   expect(await app.core.imports.resume(id)).toBeNull();
   await expectAllIn(app, id, 5);
+});
+
+test('deleting a trip cancels the import that is filling it, and deleting another does not', async () => {
+  const slow = stallAt('DSC_1001.JPG');
+  const app = await startTestCore(slow);
+  const { removal, imports, journal } = app.core;
+  const other = await importCard(app, writeCard({ 'A.JPG': (await exposure(MORNING - DAY)).jpeg }));
+  const id = await startImport(app, writeCard(await series(5)));
+  await slow.reached;
+
+  expect(await removal.preview(other.tripId!)).toMatchObject({ stopsImport: false });
+  await removal.trip(other.tripId!);
+  const [job, ...others] = await imports.current();
+  expect([job, others]).toMatchObject([{ id, state: 'running' }, []]);
+
+  expect(await removal.preview(job!.tripId!)).toMatchObject({ stopsImport: true });
+  const deleted = removal.trip(job!.tripId!);
+  slow.release();
+  await deleted;
+  await app.idle();
+  expect(await journal.trips({ offset: 0, limit: 9 })).toEqual([]);
+  expect([await imports.current(), storedFiles(app)]).toEqual([[], []]);
 });
 
 test('a pulled card that is put back needs only Resume', async () => {

@@ -37,7 +37,7 @@ test.each(PLATFORMS)('%s: a backup is shared where it lies, and restored', async
   expect(phone.pickers.state.shared.map(({ name }) => name)).toEqual([made.file.name]);
   expect(copy).not.toHaveBeenCalled();
 
-  await createRemovalService(context, sweeper).api.trip(id);
+  await createRemovalService(context, { sweeper, cancelImport: async () => {} }).api.trip(id);
   await backup.check({ path: uri, name: made.file.name, temporary: false });
   expect(await backup.restore()).toEqual({ outcome: 'restored' });
   await sweeper.idle();

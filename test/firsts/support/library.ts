@@ -71,7 +71,7 @@ export async function createLibrary(ports: CorePorts) {
     firsts: createFirstsService(context).api,
     marks: createMarkService(context).api,
     names: createNameService(context).api,
-    removal: createRemovalService(context, sweeper).api,
+    removal: createRemovalService(context, { sweeper, cancelImport: async () => {} }).api,
 
     /** An ended trip, unless it says otherwise. */
     async addTrip(id: string, given: Partial<Trip> = {}): Promise<void> {
