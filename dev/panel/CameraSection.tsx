@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/kit/Icon';
+import { SectionCard } from '@/components/kit/Section';
 import { Segments } from '@/components/kit/Segments';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
@@ -12,7 +13,6 @@ import { chooseFiles, upload } from '../browser/pickers';
 import type { SampleName } from '../samples/catalog';
 import type { PanelState, SectionProps } from './panelState';
 import { SampleTile } from './SampleTile';
-import { Section } from './Section';
 import { useDroppedFiles } from './useDroppedFiles';
 import { panel } from './usePanel';
 
@@ -68,7 +68,7 @@ export function CameraSection({ state }: SectionProps) {
   const hovering = useDroppedFiles(sendOwn);
 
   return (
-    <Section title="Camera">
+    <SectionCard title="Camera">
       <View className="gap-2 p-3">
         <Segments<Mode>
           testID="panel.mode"
@@ -119,6 +119,6 @@ export function CameraSection({ state }: SectionProps) {
           </Text>
         </View>
       )}
-    </Section>
+    </SectionCard>
   );
 }

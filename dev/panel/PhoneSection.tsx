@@ -1,8 +1,9 @@
+import { SectionCard } from '@/components/kit/Section';
 import { Segments } from '@/components/kit/Segments';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 
 import type { SectionProps } from './panelState';
-import { Section, WideRow } from './Section';
+import { WideRow } from './WideRow';
 
 export const PHONE_SECTION_ID = 'phone-settings';
 
@@ -21,7 +22,7 @@ const PERMISSIONS = [
 
 export function PhoneSection({ state: { switches }, set }: SectionProps) {
   return (
-    <Section id={PHONE_SECTION_ID} title="Phone settings">
+    <SectionCard id={PHONE_SECTION_ID} title="Phone settings">
       <SwitchRow
         testID="panel.hotspot"
         icon="broadcast-tower"
@@ -62,6 +63,6 @@ export function PhoneSection({ state: { switches }, set }: SectionProps) {
         value={switches.oldPhone}
         onChange={(oldPhone) => set({ oldPhone })}
       />
-    </Section>
+    </SectionCard>
   );
 }

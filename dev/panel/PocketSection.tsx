@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { FeatherMark } from '@/components/kit/art/FeatherMark';
+import { SectionCard } from '@/components/kit/Section';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { Text } from '@/components/kit/Text';
 import { ThemeScope } from '@/components/kit/ThemeScope';
 
 import type { SectionProps } from './panelState';
-import { Section } from './Section';
 
 /** What reaches a photographer whose phone is locked and put away. */
 export function PocketSection({
@@ -14,7 +14,7 @@ export function PocketSection({
   set,
 }: SectionProps) {
   return (
-    <Section title="In your pocket">
+    <SectionCard title="In your pocket">
       <ThemeScope
         testID="panel.lockCard"
         palette="viewer"
@@ -55,6 +55,6 @@ export function PocketSection({
           )}
         </View>
       </View>
-    </Section>
+    </SectionCard>
   );
 }

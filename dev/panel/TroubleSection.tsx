@@ -2,11 +2,12 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/kit/Chip';
 import { ListRow } from '@/components/kit/ListRow';
+import { SectionCard } from '@/components/kit/Section';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 
 import type { HostFault } from '../fileHost/faults';
 import type { SectionProps } from './panelState';
-import { Section, WideRow } from './Section';
+import { WideRow } from './WideRow';
 
 const FAULT_LABELS: Record<HostFault, string> = {
   none: 'Works',
@@ -23,7 +24,7 @@ type Props = SectionProps & { onRestart(): void };
 
 export function TroubleSection({ state: { switches }, set, onRestart }: Props) {
   return (
-    <Section title="Put it to the test">
+    <SectionCard title="Put it to the test">
       <WideRow title="The model file host">
         <View className="flex-row flex-wrap gap-x-2">
           {(Object.keys(FAULT_LABELS) as HostFault[]).map((hostFault) => (
@@ -52,6 +53,6 @@ export function TroubleSection({ state: { switches }, set, onRestart }: Props) {
         detail="Photos, trips and settings stay."
         onPress={onRestart}
       />
-    </Section>
+    </SectionCard>
   );
 }

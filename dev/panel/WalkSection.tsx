@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { SectionCard } from '@/components/kit/Section';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { formatDateTime } from '@/i18n/format';
 import { DAY, HOUR, MINUTE } from '@/utils/time';
 
 import type { SectionProps } from './panelState';
-import { Section, WideRow } from './Section';
+import { WideRow } from './WideRow';
 
 const JUMPS = [
   { id: 'minutes', label: '+10 min', ms: 10 * MINUTE },
@@ -18,7 +19,7 @@ type Props = SectionProps & { onAdvance(ms: number): void };
 
 export function WalkSection({ state, set, onAdvance }: Props) {
   return (
-    <Section title="Time and place">
+    <SectionCard title="Time and place">
       <WideRow title={formatDateTime(state.now, state.utcOffsetMin)}>
         <View className="flex-row gap-2">
           {JUMPS.map(({ id, label, ms }) => (
@@ -46,6 +47,6 @@ export function WalkSection({ state, set, onAdvance }: Props) {
         value={state.switches.walking}
         onChange={(walking) => set({ walking })}
       />
-    </Section>
+    </SectionCard>
   );
 }

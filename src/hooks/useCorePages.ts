@@ -41,5 +41,5 @@ export function useCorePages<Item>(
     await fetchNextPage({ cancelRefetch: false });
   }
 
-  return { data, isError, refetch, hasMore: hasNextPage, loadMore };
+  return { data, isError, refetch, loadMore };
 }

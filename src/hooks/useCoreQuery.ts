@@ -12,6 +12,8 @@ export type CoreQueryOptions = {
   keepPrevious?: boolean;
   /** Forgotten as soon as nothing shows it, for keys that change with every frame or letter. */
   fleeting?: boolean;
+  /** Stays fresh behind other screens too. */
+  always?: boolean;
 };
 
 /** Reads from the core, and again whenever one of the topics changes while the screen shows. */
@@ -19,7 +21,7 @@ export function useCoreQuery<Data>(
   key: QueryKey,
   load: (core: Core) => Promise<Data>,
   topics: readonly Topic[],
-  { enabled = true, keepPrevious, fleeting }: CoreQueryOptions = {},
+  { enabled = true, keepPrevious, fleeting, always = false }: CoreQueryOptions = {},
 ) {
   const core = useCore();
   const shown = useIsShown();
@@ -27,7 +29,7 @@ export function useCoreQuery<Data>(
     queryKey: key,
     queryFn: () => load(core),
     meta: { topics },
-    enabled: enabled && shown,
+    enabled: enabled && (shown || always),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(fleeting && { gcTime: 0 }),
   });

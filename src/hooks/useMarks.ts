@@ -53,7 +53,7 @@ export function useMarks() {
     /** Gives the photo at which the undone step was taken. */
     undo(): string | undefined {
       const step = desk.undo();
-      step?.done.catch(tell(t('viewer.undoFailed')));
+      step?.done.catch(tell(t('common.undoFailed')));
       return step?.photoId;
     },
   };

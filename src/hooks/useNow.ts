@@ -6,7 +6,7 @@ import { SECOND } from '@/utils/time';
 import { useIsShown } from './useIsShown';
 
 /** The core's clock, read again at intervals. Undefined until the first reading. */
-export function useNow(everyMs = 15 * SECOND): number | undefined {
+export function useNow(): number | undefined {
   const core = useCore();
   return useQuery({
     queryKey: ['clock.now'],
@@ -14,6 +14,6 @@ export function useNow(everyMs = 15 * SECOND): number | undefined {
     meta: { topics: ['trips'] },
     enabled: useIsShown(),
     staleTime: 0,
-    refetchInterval: everyMs,
+    refetchInterval: 15 * SECOND,
   }).data;
 }

@@ -7,6 +7,7 @@ import type { BurstScope } from '@/types/culling';
 import type { MarkChange } from '@/types/photo';
 
 import { useAction } from './useAction';
+import { useUndoToast } from './useUndoToast';
 
 export function countPlan(plan: MarkChange[]) {
   const picks = plan.filter((change) => change.mark === 'pick').length;
@@ -20,11 +21,13 @@ export function usePickBest() {
   const toast = useToast();
   const desk = useMarkDesk();
 
-  const undo = useAction(async (way: MarkChange[]) => {
+  const tell = useUndoToast();
+
+  async function undo(way: MarkChange[]): Promise<void> {
     await core.marks.set(way);
     // The toast outlives its screen, so the viewer may be showing these photos by now.
     desk.clear();
-  }, t('common.saveFailed'));
+  }
 
   return useAction(async (scope: BurstScope) => {
     const plan = await core.bursts.planPickBest(scope);
@@ -36,8 +39,6 @@ export function usePickBest() {
     });
     if (!agreed) return;
     const way = await core.marks.set(plan);
-    toast(t('bursts.done', countPlan(plan)), {
-      action: { label: t('common.undo'), onPress: () => undo.run(way) },
-    });
+    tell(t('bursts.done', countPlan(plan)), () => undo(way));
   }, t('common.saveFailed'));
 }

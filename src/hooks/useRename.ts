@@ -1,10 +1,10 @@
 import { useConfirm } from '@/context/ConfirmContext';
 import { useCore } from '@/context/CoreContext';
-import { useToast } from '@/context/ToastContext';
-import type { Correction, NameUndo } from '@/culling/nameService';
+import type { Correction } from '@/culling/nameService';
 import { t } from '@/i18n/t';
 
 import { useAction } from './useAction';
+import { useUndoToast } from './useUndoToast';
 
 /** Null is "not a bird". */
 export type NewName = { taxonId: number; commonName: string } | null;
@@ -13,8 +13,7 @@ export type NewName = { taxonId: number; commonName: string } | null;
 export function useRename(onRenamed?: (name: NewName) => void) {
   const core = useCore();
   const confirm = useConfirm();
-  const toast = useToast();
-  const undo = useAction((way: NameUndo) => core.names.undo(way), t('naming.failed'));
+  const tell = useUndoToast({ atTop: true });
 
   async function mayGoAhead(correction: Correction): Promise<boolean> {
     const lost = await core.names.preview(correction);
@@ -31,10 +30,8 @@ export function useRename(onRenamed?: (name: NewName) => void) {
     const correction = { detectionIds, taxonId: name?.taxonId ?? null };
     if (!(await mayGoAhead(correction))) return;
     const way = await core.names.correct(correction);
-    toast(name ? t('naming.renamed', { name: name.commonName }) : t('naming.removed'), {
-      atTop: true,
-      action: { label: t('common.undo'), onPress: () => undo.run(way) },
-    });
+    const outcome = name ? t('naming.renamed', { name: name.commonName }) : t('naming.removed');
+    tell(outcome, () => core.names.undo(way));
     onRenamed?.(name);
   }, t('naming.failed'));
 }

@@ -2,11 +2,12 @@ import { useCore } from '@/context/CoreContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useToast } from '@/context/ToastContext';
 import { t } from '@/i18n/t';
+import { pause } from '@/utils/pause';
 
 import { useAction } from './useAction';
 
 /** Start and End share a place, so the second half of a double tap must not undo the first. */
-const outlastDoubleTap = () => new Promise((resolve) => setTimeout(resolve, 400));
+const outlastDoubleTap = () => pause(400);
 
 export function useTripControls() {
   const core = useCore();

@@ -1,3 +1,5 @@
+import type { SightingKey } from '@/types/firsts';
+
 import { useCoreQuery } from './useCoreQuery';
 
 export function useTripSpecies(tripId: string) {
@@ -5,4 +7,14 @@ export function useTripSpecies(tripId: string) {
     'photos',
     'lifeList',
   ]);
+}
+
+/** Every bird of one species in a trip, for renaming them together. */
+export function useGroupBirds(key: SightingKey) {
+  return useCoreQuery(
+    ['journal.groupBirds', key],
+    (core) => core.journal.groupBirds(key),
+    ['photos'],
+    { fleeting: true },
+  );
 }

@@ -7,6 +7,7 @@ import { t } from '@/i18n/t';
 import type { LifeRow } from '@/types/lifeList';
 
 import { useAction } from './useAction';
+import { useUndoToast } from './useUndoToast';
 
 export type Verdicts = ReturnType<typeof useVerdicts>;
 
@@ -17,14 +18,7 @@ export function useVerdicts(toastPlace: Pick<ToastOptions, 'atTop'> = {}) {
   const toast = useToast();
   const [cheers, setCheers] = useState(0);
   const failed = t('common.saveFailed');
-  const undo = useAction((way: () => Promise<unknown>) => way(), failed);
-
-  function tell(message: string, way: () => Promise<unknown>): void {
-    toast(message, {
-      ...toastPlace,
-      action: { label: t('common.undo'), onPress: () => undo.run(way) },
-    });
-  }
+  const tell = useUndoToast(toastPlace);
 
   function cheer(message: string, taxonIds: number[]): void {
     device.haptic();

@@ -17,7 +17,8 @@ export function formatDistance(metres: number): string {
 }
 
 /** 5 km north-east of Leiston */
-export function fromTown(position: Position, town: Town): string {
+export function fromTown(position: Position, town: Town | null | undefined): string {
+  if (!town) return t('places.farFromTowns');
   const metres = distanceM(town, position);
   if (metres < IN_TOWN_M) return t('map.inTown', { town: town.name });
   return t('map.fromTown', {

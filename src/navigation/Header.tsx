@@ -11,9 +11,8 @@ import { useAppNavigation } from './routes';
 
 function SettingsButton() {
   const navigation = useAppNavigation();
-  const { routeNames, routes } = (navigation.getParent() ?? navigation).getState();
-  const withinSettings = routes.some((route) => route.name === 'Settings');
-  if (withinSettings || !routeNames.includes('Settings')) return null;
+  const { routes } = (navigation.getParent() ?? navigation).getState();
+  if (routes.some((route) => route.name === 'Settings')) return null;
   return (
     <IconButton
       testID="header.settings"

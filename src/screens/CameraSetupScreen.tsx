@@ -42,7 +42,7 @@ export function CameraSetupScreen({ navigation }: ScreenProps<'CameraSetup'>) {
               icon="sd-card"
               message={t('cameraGuide.noFtp')}
               action={{
-                label: t('cameraGuide.import'),
+                label: t('imports.open'),
                 onPress: () => navigation.navigate('Import'),
                 testID: 'camera.import',
               }}

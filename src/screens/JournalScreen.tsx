@@ -1,38 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ImportButton } from '@/components/import/ImportButton';
 import { ImportCards } from '@/components/import/ImportCards';
 import { EmptyJournal } from '@/components/journal/EmptyJournal';
 import { TripCard } from '@/components/journal/TripCard';
-import { Button } from '@/components/kit/Button';
-import { Loaded } from '@/components/kit/LoadState';
-import { Note } from '@/components/kit/Note';
+import { List } from '@/components/kit/List';
+import { Loaded, StaleNote } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
 import { TripMenu } from '@/components/trip/TripMenu';
 import { useCorePages } from '@/hooks/useCorePages';
 import { useImports } from '@/hooks/useImports';
 import { t } from '@/i18n/t';
-import { useAppNavigation } from '@/navigation/routes';
 import type { TripSummary } from '@/types/journal';
 
 function ListHeading() {
-  const navigation = useAppNavigation();
   return (
     <SectionHeading
       title={t('journal.trips')}
       className="pb-2"
-      right={
-        <Button
-          testID="journal.import"
-          variant="outlined"
-          size="compact"
-          icon="file-import"
-          label={t('journal.import')}
-          onPress={() => navigation.navigate('Import')}
-        />
-      }
+      right={<ImportButton testID="journal.import" size="compact" label={t('imports.title')} />}
     />
   );
 }
@@ -51,26 +39,17 @@ export function JournalScreen() {
 
   return (
     <Screen testID="journal.screen" scroll={false}>
-      {trips.isError && trips.data && (
-        <Note
-          tone="error"
-          message={t('common.refreshFailed')}
-          onRetry={trips.refetch}
-          className="m-4"
-        />
-      )}
+      <StaleNote query={trips} className="mx-4 mt-3" />
       <Loaded query={trips}>
         {(summaries) =>
           summaries.length + jobs.length === 0 ? (
             <EmptyJournal />
           ) : (
-            <FlashList
+            <List
               testID="journal.list"
               data={summaries.filter(hasNoImport)}
               keyExtractor={({ trip }) => trip.id}
               contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 4 }}
-              // A new trip has to come into view at the top, not above it.
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={trips.loadMore}
               onEndReachedThreshold={2}
               ListHeaderComponent={

@@ -1,7 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 
-import { Loaded } from '@/components/kit/LoadState';
-import { Note } from '@/components/kit/Note';
+import { Loaded, StaleNote } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SearchField } from '@/components/kit/TextField';
 import { Confetti } from '@/components/lifeList/Confetti';
@@ -53,14 +52,7 @@ export function LifeListScreen() {
 
   return (
     <Screen testID="lifeList.screen" scroll={false}>
-      {both.isError && both.data && (
-        <Note
-          tone="error"
-          message={t('common.refreshFailed')}
-          onRetry={both.refetch}
-          className="mx-4 mt-3"
-        />
-      )}
+      <StaleNote query={both} className="mx-4 mt-3" />
       <Loaded query={both}>{(data) => <LifeList {...data} />}</Loaded>
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Page, Screen } from '@/components/kit/Screen';
 import { Confetti } from '@/components/lifeList/Confetti';
@@ -47,12 +47,11 @@ export function PendingLifersScreen({ navigation }: ScreenProps<'PendingLifers'>
               </EmptyState>
             </Page>
           ) : (
-            <FlashList
+            <List
               testID="pending.list"
               data={lifers}
               keyExtractor={(lifer) => String(lifer.taxonId)}
               contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={query.loadMore}
               onEndReachedThreshold={2}
               renderItem={({ item }) => (

@@ -1,14 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/kit/Button';
 import { IconButton } from '@/components/kit/IconButton';
 import { Screen } from '@/components/kit/Screen';
-import { Text } from '@/components/kit/Text';
 import type { MapFocus } from '@/components/map/BaseMap';
 import { PlaceForm, type Spot } from '@/components/places/PlaceForm';
 import { PlaceMap } from '@/components/places/PlaceMap';
+import { PlacePrompt } from '@/components/places/PlacePrompt';
 import { SavedPlacesSheet } from '@/components/places/SavedPlacesSheet';
 import { useConfirm } from '@/context/ConfirmContext';
 import { useHere, usePlaces } from '@/hooks/usePlaces';
@@ -62,36 +60,8 @@ export function PlacePickerScreen({ navigation }: ScreenProps<'PlacePicker'>) {
     setChosen(await update({ lightPlaceId }));
   }
 
-  const invitation = (
-    <>
-      <View className="pb-1">
-        <Text role="heading" variant="section">
-          {t('places.title')}
-        </Text>
-        <Text variant="detail" tone="soft">
-          {t('places.hint')}
-        </Text>
-      </View>
-      <View className="flex-row gap-2">
-        <Button
-          testID="places.saved"
-          variant="outlined"
-          size="compact"
-          icon="bookmark"
-          label={t('places.saved')}
-          onPress={() => setListOpen(true)}
-          className="flex-1"
-        />
-        <Button
-          testID="places.dropPin"
-          size="compact"
-          icon="map-marker-alt"
-          label={t('places.pinMiddle')}
-          onPress={() => setSpot(middle.current)}
-          className="flex-1"
-        />
-      </View>
-    </>
+  const prompt = (
+    <PlacePrompt onShowSaved={() => setListOpen(true)} onDropPin={() => setSpot(middle.current)} />
   );
   const form = spot && (
     <PlaceForm
@@ -106,7 +76,7 @@ export function PlacePickerScreen({ navigation }: ScreenProps<'PlacePicker'>) {
   );
 
   return (
-    <Screen testID="places.screen" headerless scroll={false} footer={form ?? invitation}>
+    <Screen testID="places.screen" headerless scroll={false} footer={form ?? prompt}>
       {focus && (
         <PlaceMap
           focus={focus}

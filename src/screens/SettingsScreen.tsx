@@ -2,12 +2,12 @@ import { BackupSettings } from '@/components/backup/BackupSettings';
 import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
+import { SectionCard } from '@/components/kit/Section';
 import { AnnouncementSettings } from '@/components/settings/AnnouncementSettings';
 import { DemoSettings } from '@/components/settings/DemoSettings';
 import { LifeListSettings } from '@/components/settings/LifeListSettings';
 import { LocationSettings } from '@/components/settings/LocationSettings';
 import { ModelSettings } from '@/components/settings/ModelSettings';
-import { SettingsCard } from '@/components/settings/SettingsCard';
 import { StandbySettings } from '@/components/settings/StandbySettings';
 import { StorageSettings } from '@/components/settings/StorageSettings';
 import { TaxaSettings } from '@/components/settings/TaxaSettings';
@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             {models.state !== 'unsupported' && <AnnouncementSettings />}
             <LocationSettings />
             <StandbySettings />
-            <SettingsCard title={t('settings.camera')}>
+            <SectionCard title={t('settings.camera')}>
               <ListRow
                 testID="settings.camera"
                 icon="camera"
@@ -33,14 +33,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 detail={t('settings.cameraDetail')}
                 onPress={() => navigation.navigate('CameraSetup')}
               />
-            </SettingsCard>
+            </SectionCard>
             <LifeListSettings />
             <StorageSettings />
             <BackupSettings />
             <ModelSettings status={models} />
             <TaxaSettings />
             <DemoSettings />
-            <SettingsCard title={t('about.title')}>
+            <SectionCard title={t('about.title')}>
               <ListRow
                 testID="settings.about"
                 icon="feather-alt"
@@ -48,7 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 detail={t('about.rowDetail')}
                 onPress={() => navigation.navigate('About')}
               />
-            </SettingsCard>
+            </SectionCard>
           </>
         )}
       </Loaded>

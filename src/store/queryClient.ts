@@ -1,6 +1,7 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 
 import type { Events, Topic } from '@/events';
+import { pause } from '@/utils/pause';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,8 +37,7 @@ export function refreshOnChanges(client: QueryClient, core: Pick<Events, 'subscr
       const began = performance.now();
       await client.invalidateQueries({ queryKey: query.queryKey, exact: true });
       const rest = Math.max(MIN_REST_MS, performance.now() - began);
-      if (query.isActive())
-        await new Promise((resolve) => setTimeout(resolve, Math.min(rest, MAX_REST_MS)));
+      if (query.isActive()) await pause(Math.min(rest, MAX_REST_MS));
     }
     refreshing.delete(query);
   }

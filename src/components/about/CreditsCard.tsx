@@ -1,4 +1,4 @@
-import { SettingsCard } from '@/components/settings/SettingsCard';
+import { SectionCard } from '@/components/kit/Section';
 import type { Credit } from '@/types/credit';
 
 import { CreditRow } from './CreditRow';
@@ -6,10 +6,10 @@ import { CreditRow } from './CreditRow';
 export function CreditsCard({ title, credits }: { title: string; credits: Credit[] }) {
   if (credits.length === 0) return null;
   return (
-    <SettingsCard title={title}>
+    <SectionCard title={title}>
       {credits.map((credit) => (
         <CreditRow key={credit.title} credit={credit} />
       ))}
-    </SettingsCard>
+    </SectionCard>
   );
 }

@@ -1,5 +1,5 @@
 import { ListRow } from '@/components/kit/ListRow';
-import { SettingsCard } from '@/components/settings/SettingsCard';
+import { SectionCard } from '@/components/kit/Section';
 import { t } from '@/i18n/t';
 
 const PROMISES = [
@@ -12,7 +12,7 @@ const PROMISES = [
 
 export function PrivacyCard() {
   return (
-    <SettingsCard testID="about.privacy" title={t('about.privacy')}>
+    <SectionCard testID="about.privacy" title={t('about.privacy')}>
       {PROMISES.map(({ about, icon }) => (
         <ListRow
           key={about}
@@ -21,6 +21,6 @@ export function PrivacyCard() {
           detail={t(`about.privacy.${about}.detail`)}
         />
       ))}
-    </SettingsCard>
+    </SectionCard>
   );
 }

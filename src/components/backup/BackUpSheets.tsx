@@ -25,7 +25,6 @@ export function BackUpSheet({ onStart, onClose }: Props) {
 
   return (
     <Sheet
-      open
       testID="backup.sheet"
       title={t('backup.backUp')}
       onClose={onClose}
@@ -79,7 +78,6 @@ export function SaveBackupSheet({ made, onClose }: { made: MadeBackup; onClose()
   const share = useShareExport(async () => made.file);
   return (
     <Sheet
-      open
       testID="backup.ready"
       title={t('backup.ready')}
       onClose={onClose}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ListRow } from '@/components/kit/ListRow';
-import { SettingsCard } from '@/components/settings/SettingsCard';
+import { SectionCard } from '@/components/kit/Section';
 import { useBackUp, useRestore } from '@/hooks/useBackup';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { formatDateTime } from '@/i18n/format';
@@ -65,9 +65,9 @@ function RestoreRow() {
 
 export function BackupSettings() {
   return (
-    <SettingsCard title={t('backup.title')} footnote={t('backup.footnote')}>
+    <SectionCard title={t('backup.title')} footnote={t('backup.footnote')}>
       <BackUpRow />
       <RestoreRow />
-    </SettingsCard>
+    </SectionCard>
   );
 }

@@ -24,7 +24,6 @@ export function ProgressDialog({ firstStep }: { firstStep: BackupProgress['step'
 
   return (
     <Dialog
-      open
       testID="backup.progress"
       title={title}
       message={t('backup.stayOpen')}
@@ -55,7 +54,6 @@ export function SetbackDialog({ title, setback, onClose }: SetbackProps) {
   if (setback.reason === 'cancelled') return null;
   return (
     <Dialog
-      open
       testID="backup.setback"
       title={title}
       message={

@@ -59,7 +59,6 @@ export function RestoreSheet({ offer, onAccept, onDecline }: Props) {
 
   return (
     <Sheet
-      open
       testID="restore.sheet"
       title={t('backup.question')}
       onClose={onDecline}

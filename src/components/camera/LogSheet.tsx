@@ -46,7 +46,6 @@ export function LogSheet({ onClose }: { onClose(): void }) {
 
   return (
     <Sheet
-      open
       title={t('camera.log.title')}
       onClose={onClose}
       footer={

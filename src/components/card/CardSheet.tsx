@@ -68,7 +68,7 @@ function Composer({ card, best, onClose }: Props) {
   );
 
   return (
-    <Sheet open testID="card.sheet" title={t('card.title')} onClose={onClose} footer={footer}>
+    <Sheet testID="card.sheet" title={t('card.title')} onClose={onClose} footer={footer}>
       <View
         onLayout={preview.onLayout}
         className="w-full max-w-96 self-center overflow-hidden rounded-thumb"
@@ -126,7 +126,7 @@ export function CardSheet({ tripId, onClose }: { tripId: string; onClose(): void
   if (query.isPending) return null;
   if (query.data && best) return <Composer card={query.data} best={best} onClose={onClose} />;
   return (
-    <Sheet open title={t('card.title')} onClose={onClose}>
+    <Sheet title={t('card.title')} onClose={onClose}>
       <Loaded query={query}>
         {() => (
           <EmptyState

@@ -4,6 +4,7 @@ import { Text } from '@/components/kit/Text';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { t } from '@/i18n/t';
 import type { CardPhoto } from '@/types/report';
 
@@ -28,7 +29,7 @@ export function PhotoChoices({ choices, chosen, onChoose }: Props) {
             aria-label={photo.bird.commonName}
             onPress={() => onChoose(photo)}
           >
-            <Thumbnail path={photo.bird.cropPath ?? photo.thumbPath} size={56}>
+            <Thumbnail path={birdThumb(photo)} size={56}>
               {photo === chosen && (
                 <>
                   <View className="absolute inset-0 rounded-thumb border-2 border-action" />

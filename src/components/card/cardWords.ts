@@ -1,11 +1,11 @@
-import { formatCount, formatDate, formatDuration, joinFacts } from '@/i18n/format';
+import { tripLength } from '@/components/journal/tripWords';
+import { formatCount, formatDate, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { tripTitle } from '@/i18n/tripTitle';
 import { namesThatFit } from '@/rules/tripCard';
-import { tripDuration } from '@/rules/tripDuration';
 import type { TripCard } from '@/types/report';
 import type { Trip } from '@/types/trip';
-import { MINUTE, toWallClock } from '@/utils/time';
+import { toWallClock } from '@/utils/time';
 
 /** Never the trip's own title, which often names the place. */
 export function cardCaption(trip: Trip, place: string): string {
@@ -17,14 +17,13 @@ export function cardCaption(trip: Trip, place: string): string {
 }
 
 export function cardFigures({ trip, species, photos, choices }: TripCard) {
-  const duration = tripDuration(trip) ?? 0;
+  const duration = tripLength(trip);
   const best = choices[0]?.bird.score;
   const figures = [
     { value: formatCount(species), label: t('card.species', { count: species }) },
     { value: formatCount(photos), label: t('card.photos', { count: photos }) },
   ];
-  if (duration >= MINUTE)
-    figures.push({ value: formatDuration(duration), label: t('card.duration') });
+  if (duration) figures.push({ value: duration, label: t('card.duration') });
   else if (best) figures.push({ value: String(best), label: t('card.bestScore') });
   return figures;
 }

@@ -1,9 +1,8 @@
+import { WHOLE } from '@/components/stage/Layer';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { cardWindow, onPicture } from '@/rules/tripCard';
 import type { Box } from '@/types/geometry';
 import type { CardPhoto } from '@/types/report';
-
-const WHOLE = { x: 0, y: 0, w: 1, h: 1 };
 
 /** A file, and its place within the card's photo, 0–1. */
 export type CardPicture = { path: string; place: Box; small: boolean };

@@ -35,7 +35,6 @@ export function CleanUpSheet({ onClose }: { onClose(): void }) {
 
   return (
     <Sheet
-      open
       testID="cleanUp.sheet"
       title={t('cleanUp.title')}
       onClose={onClose}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { RowCard } from '@/components/kit/Card';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { List } from '@/components/kit/List';
 import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Page } from '@/components/kit/Screen';
@@ -67,12 +67,11 @@ export function CoachTab({ tripId }: { tripId: string }) {
             />
           </Page>
         ) : (
-          <FlashList
+          <List
             testID="coach.list"
             data={coaching.species}
             keyExtractor={({ taxon }) => String(taxon.id)}
             contentContainerStyle={{ padding: 16, paddingTop: 4 }}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={<Lead coaching={coaching} onOpen={open} />}
             renderItem={({ item }) => (
               <View className="pt-3">

@@ -7,6 +7,7 @@ import { Text } from '@/components/kit/Text';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { BurstMember } from '@/types/culling';
@@ -57,7 +58,7 @@ export function BurstStrip({ members, chosenIds, bestId, startId, onToggle }: Pr
                 chosen ? 'border-action' : 'border-header',
               )}
             >
-              <Thumbnail path={bird.cropPath ?? thumbPath} className="h-10 w-14 rounded-thumb">
+              <Thumbnail path={birdThumb({ bird, thumbPath })} className="h-10 w-14 rounded-thumb">
                 {mark !== 'none' && (
                   <ThumbBadge
                     corner="topRight"

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { Text } from '@/components/kit/Text';
 import { Thumbnail } from '@/components/kit/Thumbnail';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { MarkButton } from '@/components/stage/MarkButton';
 import type { Marks } from '@/hooks/useMarks';
 import { useRename } from '@/hooks/useRename';
@@ -29,7 +30,7 @@ export function Strays({ burst, marks }: { burst: Burst; marks: Marks }) {
               testID="compare.stray"
               className="w-78 grow flex-row items-center gap-2 rounded-control bg-page"
             >
-              <Thumbnail path={bird?.cropPath ?? stray.thumbPath} size={48} />
+              <Thumbnail path={birdThumb({ ...stray, bird })} size={48} />
               <View className="flex-1">
                 <Text variant="pill" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {bird?.commonName ?? t('photo.noBird')}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Note } from '@/components/kit/Note';
 import { Sheet } from '@/components/kit/Sheet';
@@ -97,18 +98,16 @@ export function ChecklistSheet({ trip, ...sheet }: Props) {
   );
 
   return (
-    <Sheet {...sheet} open fill title={t('exporting.checklist')} footer={footer}>
+    <Sheet {...sheet} fill title={t('exporting.checklist')} footer={footer}>
       <Loaded query={query}>
         {() => (
-          <FlashList
+          <List
             ref={list}
             testID="checklist.list"
             data={rows}
             keyExtractor={({ day, sighting }) => `${day.date} ${sighting?.taxonId}`}
             getItemType={({ sighting }) => (sighting ? 'sighting' : 'day')}
             renderItem={renderRow}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
             ListHeaderComponent={<Opening isDemo={trip.isDemo} />}
             ListFooterComponent={<Closing isDemo={trip.isDemo} />}

@@ -60,7 +60,7 @@ export function ExportSheet({ summary, onClose }: { summary: TripSummary; onClos
   if (kind === 'checklist') return <ChecklistSheet {...step} />;
   if (kind === 'track' && route) return <TrackSheet {...step} route={route} />;
   return (
-    <Sheet open testID="export.sheet" title={t('exporting.title')} onClose={onClose}>
+    <Sheet testID="export.sheet" title={t('exporting.title')} onClose={onClose}>
       <Loaded query={query}>
         {({ pending }) => (
           <>

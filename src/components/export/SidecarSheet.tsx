@@ -28,7 +28,6 @@ export function SidecarSheet({ trip, photos, ...sheet }: Props) {
   return (
     <Sheet
       {...sheet}
-      open
       testID="sidecars.sheet"
       title={t('exporting.sidecars')}
       footer={<ShareFooter label={label} busy={share.busy} onPress={share.run} />}

@@ -36,7 +36,7 @@ export function TrackSheet({ trip, route, ...sheet }: Props) {
   );
 
   return (
-    <Sheet {...sheet} open testID="track.sheet" title={t('exporting.track')} footer={footer}>
+    <Sheet {...sheet} testID="track.sheet" title={t('exporting.track')} footer={footer}>
       <RowCard>
         <ListRow
           testID="track.period"

@@ -8,7 +8,7 @@ import { Icon } from '@/components/kit/Icon';
 import { Note } from '@/components/kit/Note';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
-import { DownloadSheet } from '@/components/onboarding/DownloadSheet';
+import { DownloadSheet } from '@/components/models/DownloadSheet';
 import { useDevice } from '@/context/DeviceContext';
 import { useAllowLocation } from '@/hooks/useAllowLocation';
 import { useFieldChecks } from '@/hooks/useFieldChecks';
@@ -104,11 +104,9 @@ export function CheckLine() {
         {open && checks.map((check) => <CheckRow key={check.id} check={check} fixes={fixes} />)}
       </RowCard>
       {cleaning && <CleanUpSheet onClose={() => setCleaning(false)} />}
-      <DownloadSheet
-        status={models.data}
-        open={downloadOpen}
-        onClose={() => setDownloadOpen(false)}
-      />
+      {downloadOpen && (
+        <DownloadSheet status={models.data} onClose={() => setDownloadOpen(false)} />
+      )}
     </>
   );
 }

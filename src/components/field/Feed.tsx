@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/kit/EmptyState';
-import { Loaded } from '@/components/kit/LoadState';
-import { Note } from '@/components/kit/Note';
+import { Loaded, StaleNote } from '@/components/kit/LoadState';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { t } from '@/i18n/t';
 
@@ -29,9 +28,7 @@ export function Feed({ tripId }: { tripId: string }) {
           </EmptyState>
         ) : (
           <>
-            {feed.isError && (
-              <Note tone="error" message={t('common.refreshFailed')} onRetry={feed.refetch} />
-            )}
+            <StaleNote query={feed} />
             <View testID="field.feed" className="gap-2">
               {rows.map((row) => (
                 <FeedCard key={row.key} row={row} />

@@ -10,6 +10,8 @@ import { Text } from '@/components/kit/Text';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { birdThumb } from '@/components/photos/birdThumb';
+import { useEarlyThumbnail } from '@/hooks/useEarlyThumbnail';
 import { formatShutter, formatTime, joinFacts } from '@/i18n/format';
 import { photoTitle, whyUnscored } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
@@ -77,10 +79,11 @@ function Words({ photo }: { photo: Photo }) {
 function Summary({ row }: { row: FeedRow }) {
   const { photo, frames } = row;
   const [bird] = photo.detections;
+  useEarlyThumbnail(photo);
   return (
     <>
       <Thumbnail
-        path={bird?.cropPath ?? photo.thumbPath}
+        path={birdThumb({ ...photo, bird })}
         size={72}
         icon={photo.analysisState === 'failed' ? 'exclamation-triangle' : 'image'}
       >

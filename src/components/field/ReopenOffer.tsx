@@ -27,7 +27,7 @@ export function ReopenOffer({ tripId, taxonId, name }: Props) {
         variant="text"
         size="compact"
         icon="undo"
-        label={t('feed.reopen')}
+        label={t('lifeList.reopen')}
         busy={reopen.busy}
         onPress={reopen.run}
       />

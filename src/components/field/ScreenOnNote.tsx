@@ -1,19 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { Note } from '@/components/kit/Note';
-import { useCore } from '@/context/CoreContext';
+import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { useKeepScreenOn } from '@/hooks/useKeepScreenOn';
 import { t } from '@/i18n/t';
 
 /** Keeps the screen on while locking would stop the photos, and says why. */
 export function ScreenOnNote() {
-  const core = useCore();
-  // Not `useCoreQuery`, which rests while another screen is in front.
-  const { data: needed } = useQuery({
-    queryKey: ['lockedReceiving.needsScreenOn'],
-    queryFn: () => core.lockedReceiving.needsScreenOn(),
-    meta: { topics: ['trips', 'location', 'settings'] },
-  });
+  const { data: needed } = useCoreQuery(
+    ['lockedReceiving.needsScreenOn'],
+    (core) => core.lockedReceiving.needsScreenOn(),
+    ['trips', 'location', 'settings'],
+    { always: true },
+  );
 
   useKeepScreenOn(needed === true);
 

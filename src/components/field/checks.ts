@@ -1,4 +1,4 @@
-import { downloadShare } from '@/components/onboarding/downloadShare';
+import { downloadShare } from '@/components/models/downloadShare';
 import type { Core } from '@/core';
 import { formatBytes, formatPercent } from '@/i18n/format';
 import { t } from '@/i18n/t';

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
+import { FileByDateOffer } from '@/components/filing/FileByDateOffer';
 import { Button } from '@/components/kit/Button';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
-import { FileByDateOffer } from '@/components/trips/FileByDateOffer';
 import { useCore } from '@/context/CoreContext';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { formatDate, joinFacts } from '@/i18n/format';

@@ -43,7 +43,7 @@ export function LibrarySheet({ library, onPick, onSelect, onClose }: Props) {
     onSelect(async () => ifAllowed(library.photos(await core.imports.daySpan(day))));
 
   return (
-    <Sheet open title={t('imports.source.library')} onClose={onClose}>
+    <Sheet title={t('imports.source.library')} onClose={onClose}>
       <Button
         testID="library.pick"
         icon="images"

@@ -1,4 +1,5 @@
 import { DemoButton } from '@/components/demo/DemoButton';
+import { ImportButton } from '@/components/import/ImportButton';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Screen';
@@ -31,13 +32,7 @@ export function EmptyJournal() {
           busy={start.busy}
           onPress={startInField}
         />
-        <Button
-          testID="journal.import"
-          variant="outlined"
-          icon="file-import"
-          label={t('journal.importPhotos')}
-          onPress={() => navigation.navigate('Import')}
-        />
+        <ImportButton testID="journal.import" />
         <DemoButton />
       </EmptyState>
     </Page>

@@ -11,7 +11,7 @@ function pillsOf({ trip, lifers, possibleLifers }: TripSummary) {
   const pills: (ComponentProps<typeof Pill> | false)[] = [
     trip.state === 'active' && { label: t('field.active'), tone: 'success', icon: 'circle' },
     trip.state === 'standby' && { label: t('field.standby'), tone: 'warning', icon: 'pause' },
-    trip.isDemo && { label: t('journal.demo') },
+    trip.isDemo && { label: t('demo.title') },
     lifers > 0 && { label: t('journal.lifers', { count: lifers }), ...lifer },
     possibleLifers > 0 && {
       label: t('journal.possibleLifers', { count: possibleLifers }),

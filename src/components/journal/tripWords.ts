@@ -5,13 +5,15 @@ import type { TripFigures } from '@/types/journal';
 import type { Trip } from '@/types/trip';
 import { MINUTE } from '@/utils/time';
 
+/** 2 h 5 min, or null for a trip of under a minute. */
+export function tripLength(trip: Trip): string | null {
+  const duration = tripDuration(trip) ?? 0;
+  return duration >= MINUTE ? formatDuration(duration) : null;
+}
+
 /** May 9, 2026, 6:00 AM · 2 h 5 min */
 export function tripWhen(trip: Trip): string {
-  const duration = tripDuration(trip) ?? 0;
-  return joinFacts(
-    formatDateTime(trip.startedAt, trip.utcOffsetMin),
-    duration >= MINUTE && formatDuration(duration),
-  );
+  return joinFacts(formatDateTime(trip.startedAt, trip.utcOffsetMin), tripLength(trip));
 }
 
 /** 340 photos · 12 species · 9 picks */

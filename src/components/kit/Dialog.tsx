@@ -8,7 +8,6 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 type Props = {
-  open: boolean;
   onClose(): void;
   title: string;
   message?: string;
@@ -18,9 +17,8 @@ type Props = {
   testID?: string;
 };
 
-export function Dialog({ open, onClose, title, message, children, actions, testID }: Props) {
+export function Dialog({ onClose, title, message, children, actions, testID }: Props) {
   const insets = useSafeAreaInsets();
-  if (!open) return null;
   return (
     <Overlay onClose={onClose} className="flex-1 items-center justify-center p-6">
       <Appear

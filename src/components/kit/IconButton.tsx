@@ -9,7 +9,6 @@ const VARIANTS = {
   plain: 'rounded-full',
   outlined: 'rounded-control border border-outline',
   floating: 'rounded-full border border-line bg-card',
-  filled: 'rounded-full bg-action',
 };
 
 type Props = {
@@ -40,11 +39,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={clsx('h-12 w-12 items-center justify-center', VARIANTS[variant], className)}
     >
-      <Icon
-        name={icon}
-        size={variant === 'outlined' ? 16 : 20}
-        tone={variant === 'filled' ? 'onAction' : tone}
-      />
+      <Icon name={icon} size={variant === 'outlined' ? 16 : 20} tone={tone} />
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { FeatherMark } from './art/FeatherMark';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Appear, Pulse } from './motion';
+import { Note } from './Note';
 import { Text } from './Text';
 
 export function LoadingState({ message }: { message?: string }) {
@@ -61,4 +62,19 @@ type LoadedProps<Data> = {
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   return query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />;
+}
+
+type StaleProps = Pick<LoadedProps<unknown>, 'query'> & { className?: string };
+
+/** Says so when a query still shows its earlier data because a refresh failed. */
+export function StaleNote({ query, className }: StaleProps) {
+  if (!query.isError || query.data === undefined) return null;
+  return (
+    <Note
+      tone="error"
+      message={t('common.refreshFailed')}
+      onRetry={query.refetch}
+      className={className}
+    />
+  );
 }

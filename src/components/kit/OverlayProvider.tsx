@@ -45,7 +45,6 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
           {children}
           {asked && (
             <Dialog
-              open
               testID="dialog"
               title={asked.title}
               message={asked.message}

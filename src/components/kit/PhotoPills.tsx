@@ -10,6 +10,12 @@ export const MARK_LOOKS = {
   reject: { icon: 'times', tone: 'error' },
 } as const;
 
+export const FIRST_ICONS = {
+  lifer: 'star',
+  yearFirst: 'calendar-alt',
+  tripFirst: 'feather-alt',
+} as const;
+
 type FirstProps = {
   kind: FirstKind;
   /** The lifer has not been confirmed yet. */
@@ -19,8 +25,8 @@ type FirstProps = {
 };
 
 export function FirstPill({ kind, pending, seenBefore }: FirstProps) {
+  const icon = FIRST_ICONS[kind];
   if (kind !== 'lifer') {
-    const icon = kind === 'yearFirst' ? 'calendar-alt' : 'feather-alt';
     return <Pill testID="pill.first" icon={icon} label={t(`photo.first.${kind}`)} />;
   }
   const lifer = pending ? 'photo.possibleLifer' : 'photo.first.lifer';
@@ -28,7 +34,7 @@ export function FirstPill({ kind, pending, seenBefore }: FirstProps) {
     <Pill
       testID="pill.first"
       tone="gold"
-      icon="star"
+      icon={icon}
       label={t(seenBefore ? 'photo.firstPhoto' : lifer)}
     />
   );

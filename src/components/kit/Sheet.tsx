@@ -8,10 +8,10 @@ import { t } from '@/i18n/t';
 import { IconButton } from './IconButton';
 import { Appear } from './motion';
 import { Overlay } from './Overlay';
+import { Footer } from './Screen';
 import { Text } from './Text';
 
 type Props = {
-  open: boolean;
   onClose(): void;
   /** Adds a way back to the sheet that this one came from. */
   onBack?(): void;
@@ -24,9 +24,8 @@ type Props = {
   testID?: string;
 };
 
-export function Sheet({ open, onClose, onBack, title, children, footer, fill, testID }: Props) {
+export function Sheet({ onClose, onBack, title, children, footer, fill, testID }: Props) {
   const insets = useSafeAreaInsets();
-  if (!open) return null;
   return (
     <Overlay onClose={onClose} className="flex-1 justify-end">
       <Appear
@@ -73,9 +72,15 @@ export function Sheet({ open, onClose, onBack, title, children, footer, fill, te
               {children}
             </ScrollView>
           )}
-          {!!footer && <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>}
+          {!!footer && <Footer>{footer}</Footer>}
         </View>
       </Appear>
     </Overlay>
   );
 }
+
+/** For a menu's rows: makes press handlers that close the sheet before they act. */
+export const closing = (onClose: () => void) => (act: () => unknown) => () => {
+  onClose();
+  act();
+};

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { Button } from '@/components/kit/Button';
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Sheet } from '@/components/kit/Sheet';
 import { SpeciesRow } from '@/components/kit/SpeciesRow';
@@ -14,13 +13,13 @@ type Props = { verdicts: Verdicts; onClose(): void };
 
 export function DismissedSheet({ verdicts, onClose }: Props) {
   return (
-    <Sheet open fill testID="dismissed.sheet" title={t('lifeList.dismissed')} onClose={onClose}>
+    <Sheet fill testID="dismissed.sheet" title={t('lifeList.dismissed')} onClose={onClose}>
       <Text variant="detail" tone="soft" className="px-4 pb-3">
         {t('lifeList.dismissedHint')}
       </Text>
       <Loaded query={useLifeRows()}>
         {(rows) => (
-          <FlashList
+          <List
             data={rows.filter((row) => row.state === 'dismissed')}
             keyExtractor={(row) => String(row.taxonId)}
             renderItem={({ item: row }) => (

@@ -1,3 +1,4 @@
+import { ImportButton } from '@/components/import/ImportButton';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Screen';
@@ -20,13 +21,7 @@ export function EmptyLifeList({ seenBefore: count }: { seenBefore: number }) {
           label={t('lifeList.goToField')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Field' })}
         />
-        <Button
-          testID="lifeList.import"
-          variant="outlined"
-          icon="file-import"
-          label={t('lifeList.importPhotos')}
-          onPress={() => navigation.navigate('Import')}
-        />
+        <ImportButton testID="lifeList.import" />
         <Button
           testID="lifeList.seenBefore"
           variant="text"

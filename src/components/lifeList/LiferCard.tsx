@@ -5,6 +5,7 @@ import { Text } from '@/components/kit/Text';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { birdThumb } from '@/components/photos/birdThumb';
 import type { Verdicts } from '@/hooks/useVerdicts';
 import { formatDate } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -28,7 +29,7 @@ export function LiferCard({ lifer, verdicts }: Props) {
           aria-label={lookCloser}
           onPress={() => navigation.navigate('Viewer', { filter, photoId: best.id })}
         >
-          <Thumbnail path={best.bird.cropPath ?? best.thumbPath} size={120}>
+          <Thumbnail path={birdThumb(best)} size={120}>
             <ThumbBadge corner="bottomRight" icon="search-plus" label={lookCloser} />
           </Thumbnail>
         </Touchable>

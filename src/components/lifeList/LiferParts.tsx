@@ -59,7 +59,6 @@ export function OtherNames({ lifer }: Props) {
       />
       {renaming && (
         <RenameSheet
-          open
           detectionIds={renaming.detectionIds}
           candidates={renaming.candidates}
           onClose={() => setRenaming(null)}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { EmptyState } from '@/components/kit/EmptyState';
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Page } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
@@ -38,14 +39,12 @@ export function SearchResults({ query, rows }: Props) {
             />
           </Page>
         ) : (
-          <FlashList
+          <List
             ref={list}
             testID="lifeList.results"
             data={ids.flatMap((id) => byId.get(id) ?? [])}
             keyExtractor={(row) => String(row.taxonId)}
             renderItem={({ item }) => <LifeListRow row={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: 8 }}
             ListHeaderComponent={
               <SectionHeading

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { List } from '@/components/kit/List';
 import { SectionHeading } from '@/components/kit/SectionHeading';
 import { Segments } from '@/components/kit/Segments';
 import { Text } from '@/components/kit/Text';
@@ -42,16 +42,13 @@ export function SpeciesList({ rows, children }: Props) {
   const headings = useMemo(() => lines.flatMap((line, at) => (isHeading(line) ? at : [])), [lines]);
 
   return (
-    <FlashList
+    <List
       testID="lifeList.list"
       data={lines}
       renderItem={renderLine}
       stickyHeaderIndices={headings}
       getItemType={(line) => (isHeading(line) ? 'heading' : 'row')}
       keyExtractor={(line) => (isHeading(line) ? `under ${line.title}` : String(line.taxonId))}
-      // A change of order must not carry the view along with the row that was at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: 8 }}
       ListHeaderComponent={
         <View className="gap-3 px-4 pb-2">

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import { passThrough } from '@/components/kit/touch';
 import { Touchable } from '@/components/kit/Touchable';
-import { passThrough } from '@/components/stage/passThrough';
 import { useMapColors } from '@/context/PaletteContext';
 import type { MapPin } from '@/ports/map';
 import { pinBox } from '@/rules/mapMarks';

@@ -2,6 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
 import { dragged, toWorld, worldPoints, zoomed, type Viewpoint } from '@/rules/mercator';
 import type { Point, Size } from '@/types/geometry';
 
@@ -9,8 +10,6 @@ export const MAP_GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 /** How far past the map's edges the ground is drawn, so that a drag uncovers no blank. */
 export const OVERDRAW = 160;
 const COAST_S = 0.1;
-const DOUBLE_TAP_MS = 220;
-const TAP_SLOP = 12;
 
 type Options = {
   live: SharedValue<Viewpoint>;

@@ -69,7 +69,6 @@ function Matches({ query, ...choosing }: Choosing & { query: string }) {
 }
 
 type Props = {
-  open: boolean;
   onClose(): void;
   /** Nothing can be chosen while this is empty. */
   detectionIds: string[];
@@ -135,7 +134,7 @@ function Chooser({ detectionIds, candidates, onClose, onRenamed, children }: Pro
 
 export function RenameSheet(props: Props) {
   return (
-    <Sheet fill testID="rename" title={t('naming.title')} open={props.open} onClose={props.onClose}>
+    <Sheet fill testID="rename" title={t('naming.title')} onClose={props.onClose}>
       <Chooser {...props} />
     </Sheet>
   );

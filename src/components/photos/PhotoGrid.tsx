@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { List } from '@/components/kit/List';
 import { Note } from '@/components/kit/Note';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { t } from '@/i18n/t';
@@ -53,14 +54,13 @@ export function PhotoGrid({ ids, filter, onPress, chosen, ...list }: Props) {
       {isError && (
         <Note tone="error" message={t('common.loadFailed')} onRetry={refetch} className="m-4" />
       )}
-      <FlashList
+      <List
         {...list}
         ref={grid}
         data={ids}
         numColumns={COLUMNS}
         keyExtractor={(id) => id}
         contentContainerStyle={{ paddingHorizontal: 14, paddingBottom: 14 }}
-        maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={AT_ONCE}
         onViewableItemsChanged={({ viewableItems: [top] }) => top && showFrom(top.index ?? 0)}
         renderItem={({ item: id }) => {

@@ -3,22 +3,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/components/kit/Icon';
-import { MARK_LOOKS } from '@/components/kit/PhotoPills';
+import { FIRST_ICONS, MARK_LOOKS } from '@/components/kit/PhotoPills';
 import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { useEarlyThumbnail } from '@/hooks/useEarlyThumbnail';
 import { formatExactTime, joinFacts } from '@/i18n/format';
 import { photoTitle } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
-import type { FirstKind } from '@/types/firsts';
 import type { Frame } from '@/types/frame';
 import type { AnalysisState } from '@/types/photo';
 
-const FIRST_ICONS: Record<FirstKind, IconName> = {
-  lifer: 'star',
-  yearFirst: 'calendar-alt',
-  tripFirst: 'feather-alt',
-};
+import { birdThumb } from './birdThumb';
 
 /** For photos with no bird. An unsupported phone has only such photos, so there it says nothing. */
 const STATE_ICONS: Record<AnalysisState, IconName | null> = {
@@ -46,6 +42,7 @@ export const PhotoTile = memo(function PhotoTile({
   className,
   testID = 'grid.tile',
 }: Props) {
+  useEarlyThumbnail(frame);
   const { bird, mark, analysisState } = frame;
   const title = photoTitle({ analysisState, detections: bird ? [bird] : [] });
   const score =
@@ -61,7 +58,7 @@ export const PhotoTile = memo(function PhotoTile({
       onPress={() => onPress(frame)}
       className={clsx('aspect-square', className)}
     >
-      <Thumbnail path={bird?.cropPath ?? frame.thumbPath} className="flex-1 rounded-thumb">
+      <Thumbnail path={birdThumb(frame)} className="flex-1 rounded-thumb">
         {mark === 'reject' && <View className="absolute inset-0 bg-black opacity-50" />}
         {!!chosenAs && <View className="absolute inset-0 rounded-thumb border-4 border-gold" />}
         {!!score && (

@@ -51,7 +51,7 @@ export function PlaceForm({ spot, onName, onCancel, onSaved }: Props) {
         enterKeyHint="done"
         onSubmitEditing={submit}
         error={tried && !draft.success ? t('places.nameMissing') : null}
-        hint={town ? fromTown(spot, town) : t('places.farFromTowns')}
+        hint={fromTown(spot, town)}
       />
       <View className="flex-row gap-2">
         <Button

@@ -17,11 +17,6 @@ import { nearestTown } from '@/map/atlas';
 import { lacksAccess } from '@/rules/report';
 import type { Place } from '@/types/place';
 
-function whereIs(place: Place): string {
-  const town = nearestTown(place);
-  return town ? fromTown(place, town) : t('places.farFromTowns');
-}
-
 type Props = { onChoose(placeId: string | null): void; onClose(): void };
 
 export function SavedPlacesSheet({ onChoose, onClose }: Props) {
@@ -49,7 +44,7 @@ export function SavedPlacesSheet({ onChoose, onClose }: Props) {
   }
 
   return (
-    <Sheet open testID="places.sheet" title={t('places.saved')} onClose={onClose}>
+    <Sheet testID="places.sheet" title={t('places.saved')} onClose={onClose}>
       <Loaded query={query}>
         {(places) => (
           <View>
@@ -77,7 +72,7 @@ export function SavedPlacesSheet({ onChoose, onClose }: Props) {
                     flush
                     testID="places.choose"
                     label={place.name}
-                    detail={whereIs(place)}
+                    detail={fromTown(place, nearestTown(place))}
                     checked={place.id === chosenId}
                     onChange={() => onChoose(place.id)}
                   />

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { CardSheet } from '@/components/card/CardSheet';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Footer } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
@@ -32,12 +32,11 @@ export function ReportTab({ trip }: { trip: Trip }) {
   const rows = reportRows(species.data ?? []);
 
   const list = (
-    <FlashList
+    <List
       testID="report.list"
       data={rows}
       keyExtractor={({ group }) => String(group.taxon.id)}
       contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 }}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<RouteCard trip={trip} geography={geography} />}
       ListEmptyComponent={
         <EmptyState

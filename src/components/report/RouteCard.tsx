@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { tripLength } from '@/components/journal/tripWords';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { IconButton } from '@/components/kit/IconButton';
@@ -8,17 +9,15 @@ import { Text } from '@/components/kit/Text';
 import { useAllowLocation } from '@/hooks/useAllowLocation';
 import { useHere } from '@/hooks/usePlaces';
 import type { TripGeography } from '@/hooks/useTripGeography';
-import { formatDuration, joinFacts } from '@/i18n/format';
+import { joinFacts } from '@/i18n/format';
 import { formatDistance, fromTown } from '@/i18n/mapWords';
 import { t } from '@/i18n/t';
 import { nearestTown } from '@/map/atlas';
 import { useAppNavigation } from '@/navigation/routes';
 import { routeLengthM } from '@/rules/mapMarks';
 import { whyNoRoute } from '@/rules/report';
-import { tripDuration } from '@/rules/tripDuration';
 import type { TrackPoint } from '@/types/track';
 import type { Trip } from '@/types/trip';
-import { MINUTE } from '@/utils/time';
 
 import { TripMap } from './TripMap';
 
@@ -28,7 +27,7 @@ function RouteFacts({ trip, route }: { trip: Trip; route: TrackPoint[][] }) {
     const town = start && nearestTown(start);
     return { metres: routeLengthM(route), where: town && fromTown(start, town) };
   }, [route]);
-  const duration = tripDuration(trip) ?? 0;
+
   return (
     <View testID="report.route">
       <Text variant="strong">
@@ -36,7 +35,7 @@ function RouteFacts({ trip, route }: { trip: Trip; route: TrackPoint[][] }) {
           metres > 0
             ? t('report.length', { distance: formatDistance(metres) })
             : t('report.oneSpot'),
-          duration >= MINUTE && formatDuration(duration),
+          tripLength(trip),
         )}
       </Text>
       {!!where && (
@@ -62,7 +61,7 @@ function NoRoute({ trip }: { trip: Trip }) {
           testID="report.useLocation"
           variant="outlined"
           icon="location-arrow"
-          label={t('report.useLocation')}
+          label={t('settings.useLocation')}
           busy={allow.busy}
           onPress={allow.run}
           className="mt-3"

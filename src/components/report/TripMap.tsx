@@ -4,6 +4,7 @@ import { Sheet } from '@/components/kit/Sheet';
 import { SpeciesRow } from '@/components/kit/SpeciesRow';
 import { BaseMap } from '@/components/map/BaseMap';
 import { PhotoPin } from '@/components/map/Pins';
+import { birdThumb } from '@/components/photos/birdThumb';
 import type { TripGeography } from '@/hooks/useTripGeography';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
@@ -11,7 +12,7 @@ import type { MapPin } from '@/ports/map';
 import { gatherPins } from '@/rules/mapMarks';
 import type { SpeciesPin } from '@/rules/report';
 
-const pictureOf = ({ group: { best } }: SpeciesPin) => best.bird.cropPath ?? best.thumbPath;
+const pictureOf = ({ group: { best } }: SpeciesPin) => birdThumb(best);
 const isLifer = ({ group }: SpeciesPin) => group.first?.kind === 'lifer';
 
 type Props = { geography: TripGeography; still?: boolean; onPress?(): void; children: ReactNode };
@@ -47,19 +48,21 @@ export function TripMap({ geography: { tripId, route, pins, focus }, ...map }: P
         route={route}
         pinsAt={(zoom) => gatherPins(pins, zoom).map(pinOf)}
       />
-      <Sheet open={listed.length > 0} title={t('report.seenHere')} onClose={() => setListed([])}>
-        {listed.map((pin) => (
-          <SpeciesRow
-            key={pin.taxonId}
-            testID="map.species"
-            commonName={pin.group.taxon.commonName}
-            detail={t('common.frames', { count: pin.group.frames })}
-            thumbPath={pictureOf(pin)}
-            gold={isLifer(pin)}
-            onPress={() => open(pin)}
-          />
-        ))}
-      </Sheet>
+      {listed.length > 0 && (
+        <Sheet title={t('report.seenHere')} onClose={() => setListed([])}>
+          {listed.map((pin) => (
+            <SpeciesRow
+              key={pin.taxonId}
+              testID="map.species"
+              commonName={pin.group.taxon.commonName}
+              detail={t('common.frames', { count: pin.group.frames })}
+              thumbPath={pictureOf(pin)}
+              gold={isLifer(pin)}
+              onPress={() => open(pin)}
+            />
+          ))}
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
 import { CountTile } from '@/components/kit/CountTile';
+import { List } from '@/components/kit/List';
 import { Note } from '@/components/kit/Note';
 import { Pill } from '@/components/kit/Pill';
 import { Sheet } from '@/components/kit/Sheet';
@@ -45,17 +45,15 @@ export function ReportSheet({ report, onClose }: { report: ListReport; onClose()
   const items = report[shown];
   return (
     <Sheet
-      open
       fill
       testID="listReport"
       title={t('seenBefore.reportTitle')}
       onClose={onClose}
       footer={<Button testID="listReport.done" label={t('common.done')} onPress={onClose} />}
     >
-      <FlashList<ListedName | Split>
+      <List<ListedName | Split>
         data={items}
         getItemType={() => shown}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) =>
           'listed' in item ? <SplitCard {...item} /> : <NameRow {...item} />
         }

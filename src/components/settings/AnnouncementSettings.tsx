@@ -1,4 +1,5 @@
 import { ListRow } from '@/components/kit/ListRow';
+import { SectionCard } from '@/components/kit/Section';
 import { StepperRow } from '@/components/kit/StepperRow';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { useConfirm } from '@/context/ConfirmContext';
@@ -7,8 +8,6 @@ import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n/t';
 import { BEAT_MARGIN } from '@/types/settings';
-
-import { SettingsCard } from './SettingsCard';
 
 const EXAMPLE_BEST = 70;
 
@@ -31,7 +30,7 @@ export function AnnouncementSettings() {
   });
 
   return (
-    <SettingsCard
+    <SectionCard
       testID="settings.announcements"
       title={t('settings.announcements')}
       footnote={t('settings.marginExample', {
@@ -72,6 +71,6 @@ export function AnnouncementSettings() {
         right={null}
         onPress={sample.run}
       />
-    </SettingsCard>
+    </SectionCard>
   );
 }

@@ -1,15 +1,14 @@
 import { ListRow } from '@/components/kit/ListRow';
+import { SectionCard } from '@/components/kit/Section';
 import { useLifeCounts } from '@/hooks/useLifeList';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
-
-import { SettingsCard } from './SettingsCard';
 
 export function LifeListSettings() {
   const navigation = useAppNavigation();
   const count = useLifeCounts().data?.seenBefore;
   return (
-    <SettingsCard title={t('lifeList.title')}>
+    <SectionCard title={t('lifeList.title')}>
       <ListRow
         testID="settings.seenBefore"
         icon="binoculars"
@@ -17,6 +16,6 @@ export function LifeListSettings() {
         detail={count ? t('seenBefore.count', { count }) : t('seenBefore.bringDetail')}
         onPress={() => navigation.navigate('SeenBefore')}
       />
-    </SettingsCard>
+    </SectionCard>
   );
 }

@@ -1,4 +1,5 @@
 import { Note } from '@/components/kit/Note';
+import { SectionCard } from '@/components/kit/Section';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { useCore } from '@/context/CoreContext';
 import { useAction } from '@/hooks/useAction';
@@ -6,8 +7,6 @@ import { useAllowLocation } from '@/hooks/useAllowLocation';
 import { useFieldChecks } from '@/hooks/useFieldChecks';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n/t';
-
-import { SettingsCard } from './SettingsCard';
 
 function MissingPermission() {
   const access = useFieldChecks().data?.location;
@@ -19,8 +18,8 @@ function MissingPermission() {
       tone={access === 'undetermined' ? 'info' : 'warning'}
       message={t(`settings.location.${access}`)}
       action={{
-        testID: 'settings.allowLocation',
-        label: t(access === 'blocked' ? 'common.openSystemSettings' : 'settings.allowLocation'),
+        testID: 'checks.fix.allowLocation',
+        label: t(access === 'blocked' ? 'common.openSystemSettings' : 'checks.fix.allowLocation'),
         onPress: allow.run,
       }}
     />
@@ -35,7 +34,7 @@ export function LocationSettings() {
   });
 
   return (
-    <SettingsCard title={t('settings.location')} after={<MissingPermission />}>
+    <SectionCard title={t('settings.location')} after={<MissingPermission />}>
       <SwitchRow
         testID="settings.location"
         icon="location-arrow"
@@ -44,6 +43,6 @@ export function LocationSettings() {
         value={settings.locationOn}
         onChange={change.run}
       />
-    </SettingsCard>
+    </SectionCard>
   );
 }

@@ -2,15 +2,14 @@ import { Button } from '@/components/kit/Button';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Note } from '@/components/kit/Note';
-import { DownloadButton } from '@/components/onboarding/DownloadButton';
-import { DownloadCard } from '@/components/onboarding/DownloadCard';
-import { WifiOnlyRow } from '@/components/onboarding/WifiOnlyRow';
+import { Section } from '@/components/kit/Section';
+import { DownloadButton } from '@/components/models/DownloadButton';
+import { DownloadCard } from '@/components/models/DownloadCard';
+import { useModelUpkeep } from '@/components/models/useModelUpkeep';
+import { WifiOnlyRow } from '@/components/models/WifiOnlyRow';
 import { formatBytes, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { ModelStatus } from '@/models/modelStatus';
-
-import { Section } from './SettingsCard';
-import { useModelUpkeep } from './useModelUpkeep';
 
 export function ModelSettings({ status }: { status: ModelStatus }) {
   const { redownload, cancel, remove, outcome } = useModelUpkeep();

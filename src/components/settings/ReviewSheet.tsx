@@ -7,9 +7,8 @@ import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
 import { Text } from '@/components/kit/Text';
 import { useCore } from '@/context/CoreContext';
-import { useToast } from '@/context/ToastContext';
-import type { NameUndo } from '@/culling/nameService';
 import { useAction } from '@/hooks/useAction';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import type { TaxonName, TaxonReview } from '@/types/taxon';
@@ -19,17 +18,14 @@ type Props = { review: TaxonReview; onClose(): void };
 /** What became of a photographed species in the newer list, and the choice to follow it. */
 export function ReviewSheet({ review: { kind, taxon, successors }, onClose }: Props) {
   const core = useCore();
-  const toast = useToast();
+  const tell = useUndoToast();
   const navigation = useAppNavigation();
   const [chosen, setChosen] = useState(successors[0]);
-  const undo = useAction((way: NameUndo) => core.names.undo(way), t('naming.failed'));
 
   const accept = useAction(async ({ id, commonName }: TaxonName) => {
     const way = await core.taxa.acceptReview(taxon.id, id);
     onClose();
-    toast(t('naming.renamed', { name: commonName }), {
-      action: { label: t('common.undo'), onPress: () => undo.run(way) },
-    });
+    tell(t('naming.renamed', { name: commonName }), () => core.names.undo(way));
   }, t('naming.failed'));
 
   const keep = useAction(() => core.taxa.dismissReview(taxon.id).then(onClose));
@@ -54,7 +50,7 @@ export function ReviewSheet({ review: { kind, taxon, successors }, onClose }: Pr
   );
 
   return (
-    <Sheet open testID="taxa.sheet" title={taxon.commonName} onClose={onClose} footer={footer}>
+    <Sheet testID="taxa.sheet" title={taxon.commonName} onClose={onClose} footer={footer}>
       <Text tone="soft">{t(`taxa.explain.${kind}`)}</Text>
       <RowCard>
         {successors.map((successor) => (

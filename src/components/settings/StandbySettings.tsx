@@ -1,3 +1,4 @@
+import { SectionCard } from '@/components/kit/Section';
 import { StepperRow } from '@/components/kit/StepperRow';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { useSettings } from '@/hooks/useSettings';
@@ -6,15 +7,13 @@ import { t } from '@/i18n/t';
 import { STANDBY_MINUTES } from '@/types/settings';
 import { MINUTE } from '@/utils/time';
 
-import { SettingsCard } from './SettingsCard';
-
 export function StandbySettings() {
   const { settings, update } = useSettings();
   const { standby, standbyMin } = settings;
   const wait = formatDuration(standbyMin * MINUTE);
 
   return (
-    <SettingsCard
+    <SectionCard
       title={t('settings.trips')}
       footnote={standby ? t('settings.standbyOn', { wait }) : t('settings.standbyOff')}
     >
@@ -37,6 +36,6 @@ export function StandbySettings() {
           onChange={(minutes) => update({ standbyMin: minutes })}
         />
       )}
-    </SettingsCard>
+    </SectionCard>
   );
 }

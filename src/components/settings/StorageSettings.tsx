@@ -4,11 +4,11 @@ import { CleanUpSheet } from '@/components/cleanUp/CleanUpSheet';
 import { ListRow } from '@/components/kit/ListRow';
 import { Loaded } from '@/components/kit/LoadState';
 import { Note } from '@/components/kit/Note';
+import { SectionCard } from '@/components/kit/Section';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { t } from '@/i18n/t';
 import { isStorageLow } from '@/rules/storage';
 
-import { SettingsCard } from './SettingsCard';
 import { StorageBar } from './StorageBar';
 
 export function StorageSettings() {
@@ -17,7 +17,7 @@ export function StorageSettings() {
   const low = query.data && isStorageLow(query.data.bytes.free);
   return (
     <>
-      <SettingsCard
+      <SectionCard
         title={t('settings.storage')}
         after={
           low && <Note testID="storage.low" tone="warning" message={t('settings.storageLow')} />
@@ -31,7 +31,7 @@ export function StorageSettings() {
           detail={t('cleanUp.rowDetail')}
           onPress={() => setCleaning(true)}
         />
-      </SettingsCard>
+      </SectionCard>
       {cleaning && <CleanUpSheet onClose={() => setCleaning(false)} />}
     </>
   );

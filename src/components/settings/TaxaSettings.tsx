@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ListRow } from '@/components/kit/ListRow';
 import { Note } from '@/components/kit/Note';
 import { Pill } from '@/components/kit/Pill';
+import { SectionCard } from '@/components/kit/Section';
 import { Spinner } from '@/components/kit/Spinner';
 import { useCore } from '@/context/CoreContext';
 import { useAction } from '@/hooks/useAction';
@@ -12,7 +13,6 @@ import type { TaxaRefresh } from '@/taxa/taxaService';
 import type { TaxonReview } from '@/types/taxon';
 
 import { ReviewSheet } from './ReviewSheet';
-import { SettingsCard } from './SettingsCard';
 
 const REVIEW_ICONS = { split: 'code-branch', lump: 'compress-alt', removed: 'minus' } as const;
 
@@ -37,7 +37,7 @@ export function TaxaSettings() {
 
   return (
     <>
-      <SettingsCard
+      <SectionCard
         title={t('taxa.title')}
         after={result && <Outcome result={result} onRetry={refresh.run} />}
       >
@@ -67,7 +67,7 @@ export function TaxaSettings() {
           right={refresh.busy ? <Spinner /> : null}
           onPress={refresh.run}
         />
-      </SettingsCard>
+      </SectionCard>
       {reviewed && <ReviewSheet review={reviewed} onClose={() => setReviewed(null)} />}
     </>
   );

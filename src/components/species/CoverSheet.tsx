@@ -24,7 +24,6 @@ export function CoverSheet({ species: { taxonId, cover, coverIsChosen }, onClose
 
   return (
     <Sheet
-      open
       fill
       testID="cover.sheet"
       title={t('species.chooseCover')}

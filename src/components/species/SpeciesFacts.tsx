@@ -4,6 +4,7 @@ import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { SectionHeading } from '@/components/kit/SectionHeading';
 import { Thumbnail } from '@/components/kit/Thumbnail';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { formatDateTime, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { BirdFrame, Frame } from '@/types/frame';
@@ -15,7 +16,7 @@ export function SpeciesFacts({ species, onOpen }: Props) {
   const { first, latest } = species;
   const photoRow = (frame: BirdFrame) => ({
     detail: formatDateTime(frame.takenAt, frame.utcOffsetMin),
-    left: <Thumbnail path={frame.bird.cropPath ?? frame.thumbPath} size={48} />,
+    left: <Thumbnail path={birdThumb(frame)} size={48} />,
     onPress: () => onOpen(frame),
   });
   return (

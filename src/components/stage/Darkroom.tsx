@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/kit/IconButton';
 import { ThemeScope } from '@/components/kit/ThemeScope';
+import { useSize } from '@/hooks/useSize';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Size } from '@/types/geometry';
@@ -44,17 +45,9 @@ export function TopBar({ children }: { children?: ReactNode }) {
 
 /** Takes the room that is left, and draws its children once it knows how much that is. */
 export function Stage({ children, testID }: { children(size: Size): ReactNode; testID: string }) {
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, onLayout } = useSize();
   return (
-    <View
-      testID={testID}
-      className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.height > 0) {
-          setSize({ width: layout.width, height: layout.height });
-        }
-      }}
-    >
+    <View testID={testID} className="flex-1 overflow-hidden" onLayout={onLayout}>
       {size && children(size)}
     </View>
   );

@@ -2,6 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
 import type { Zoom } from '@/hooks/useZoom';
 import { isNudged, limitNudge, pointUnder, scaleAbout, type Placement } from '@/rules/zoom';
 import type { Point } from '@/types/geometry';
@@ -10,8 +11,6 @@ export const GLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 /** A released drag runs on for as far as this many seconds would take it. */
 export const COAST_S = 0.12;
 const DOUBLE_TAP_SCALE = 4;
-const DOUBLE_TAP_MS = 220;
-const TAP_SLOP = 12;
 
 /** Worklets that turn the page. */
 export type Pages = {

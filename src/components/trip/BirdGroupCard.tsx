@@ -9,6 +9,7 @@ import { Score } from '@/components/kit/Score';
 import { Text } from '@/components/kit/Text';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { t } from '@/i18n/t';
 import type { TripSpecies } from '@/types/journal';
 
@@ -42,7 +43,7 @@ function Culling({ group: { frames, marked, picks } }: { group: TripSpecies }) {
 
 /** Every species is a first of its own trip, so only the rarer kinds earn a pill here. */
 function Standing({ group: { first, dismissed } }: { group: TripSpecies }) {
-  if (dismissed) return <Pill label={t('trip.dismissed')} />;
+  if (dismissed) return <Pill label={t('lifeList.dismissed')} />;
   return first && first.kind !== 'tripFirst' ? <FirstPill {...first} /> : null;
 }
 
@@ -53,7 +54,7 @@ export function BirdGroupCard({ group, onPress, onMenu }: Props) {
   return (
     <Card flush gold={group.first?.kind === 'lifer'} testID="birds.group">
       <Touchable testID="birds.open" onPress={() => onPress()} className="flex-row gap-3 p-2 pr-0">
-        <Thumbnail path={best.bird.cropPath ?? best.thumbPath} size={80} icon="feather-alt" />
+        <Thumbnail path={birdThumb(best)} size={80} icon="feather-alt" />
         <View className="flex-1 justify-center gap-1">
           <View>
             <Text testID="birds.name" variant="strong">

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { Note } from '@/components/kit/Note';
-import { Sheet } from '@/components/kit/Sheet';
+import { closing, Sheet } from '@/components/kit/Sheet';
 import { Text } from '@/components/kit/Text';
 import { RenameSheet } from '@/components/naming/RenameSheet';
-import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { usePickBest } from '@/hooks/usePickBest';
+import { useGroupBirds } from '@/hooks/useTripSpecies';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
-import type { SightingKey } from '@/types/firsts';
 import type { TripSpecies } from '@/types/journal';
 import type { PhotoFilter } from '@/types/photoFilter';
 
@@ -22,15 +21,9 @@ type Props = {
 };
 
 function RenameGroup({ tripId, group: { taxon, frames }, onClose }: Omit<Props, 'onShowPhotos'>) {
-  const key: SightingKey = { tripId, taxonId: taxon.id };
-  const birds = useCoreQuery(
-    ['journal.groupBirds', key],
-    (core) => core.journal.groupBirds(key),
-    ['photos'],
-    { fleeting: true },
-  );
+  const birds = useGroupBirds({ tripId, taxonId: taxon.id });
   return (
-    <RenameSheet open onClose={onClose} detectionIds={[]} candidates={[]} {...birds.data}>
+    <RenameSheet onClose={onClose} detectionIds={[]} candidates={[]} {...birds.data}>
       <Text variant="detail" tone="soft">
         {t('trip.renames', { count: frames, name: taxon.commonName })}
       </Text>
@@ -47,14 +40,11 @@ export function BirdGroupMenu({ tripId, group, onShowPhotos, onClose }: Props) {
   const [renaming, setRenaming] = useState(false);
   const filter = { tripId, taxonId: group.taxon.id };
 
-  const closeAnd = (act: () => unknown) => () => {
-    onClose();
-    act();
-  };
+  const closeAnd = closing(onClose);
 
   if (renaming) return <RenameGroup tripId={tripId} group={group} onClose={onClose} />;
   return (
-    <Sheet open testID="birdMenu" title={group.taxon.commonName} onClose={onClose}>
+    <Sheet testID="birdMenu" title={group.taxon.commonName} onClose={onClose}>
       <RowCard>
         {group.frames > 1 && (
           <ListRow

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Footer, Page } from '@/components/kit/Screen';
 import { useTripSpecies } from '@/hooks/useTripSpecies';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
+import { nextToCull } from '@/rules/cullOrder';
 import type { TripSpecies, TripSummary } from '@/types/journal';
 import type { PhotoFilter } from '@/types/photoFilter';
 
@@ -23,7 +24,7 @@ function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies
   const navigation = useAppNavigation();
   const [menuGroup, setMenuGroup] = useState<TripSpecies | null>(null);
   const tripId = summary.trip.id;
-  const next = groups.find((group) => group.firstUnmarkedId !== null);
+  const next = nextToCull(groups);
 
   const cull = ({ taxon, firstUnmarkedId }: TripSpecies) =>
     navigation.navigate('Viewer', {
@@ -33,12 +34,11 @@ function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies
 
   return (
     <>
-      <FlashList
+      <List
         testID="birds.list"
         data={groups}
         keyExtractor={({ taxon }) => String(taxon.id)}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<TripOverview summary={summary} onShowPhotos={onShowPhotos} />}
         ListFooterComponent={<BirdlessGroups tripId={tripId} headed={groups.length > 0} />}
         renderItem={({ item }) => (

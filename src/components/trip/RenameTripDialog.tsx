@@ -32,7 +32,6 @@ export function RenameTripDialog({ trip, onClose }: { trip: Trip; onClose(): voi
 
   return (
     <Dialog
-      open
       onClose={leave}
       title={t('journal.rename')}
       actions={[

@@ -29,34 +29,35 @@ export function ScoreFilter({ minScore, onChange }: Props) {
         label={minScore ? t('trip.filter.scoreFrom', { score: minScore }) : t('trip.filter.score')}
         onPress={() => setOpen(true)}
       />
-      <Sheet
-        open={open}
-        onClose={close}
-        title={t('trip.filter.scoreTitle')}
-        footer={<Button testID="filter.score.done" label={t('common.done')} onPress={close} />}
-      >
-        <View className="flex-row flex-wrap gap-x-2">
-          {[undefined, ...USUAL_SCORES].map((score) => (
-            <Chip
-              key={score ?? 'any'}
-              testID={`filter.score.${score ?? 'any'}`}
-              label={score ? `≥ ${score}` : t('trip.filter.anyScore')}
-              selected={score === minScore}
-              onPress={() => choose(score)}
-            />
-          ))}
-        </View>
-        <StepperRow
-          flush
-          testID="filter.score.exact"
-          label={t('trip.filter.atLeast')}
-          value={minScore ?? 0}
-          min={0}
-          max={100}
-          step={5}
-          onChange={(score) => onChange(score || undefined)}
-        />
-      </Sheet>
+      {open && (
+        <Sheet
+          onClose={close}
+          title={t('trip.filter.scoreTitle')}
+          footer={<Button testID="filter.score.done" label={t('common.done')} onPress={close} />}
+        >
+          <View className="flex-row flex-wrap gap-x-2">
+            {[undefined, ...USUAL_SCORES].map((score) => (
+              <Chip
+                key={score ?? 'any'}
+                testID={`filter.score.${score ?? 'any'}`}
+                label={score ? `≥ ${score}` : t('trip.filter.anyScore')}
+                selected={score === minScore}
+                onPress={() => choose(score)}
+              />
+            ))}
+          </View>
+          <StepperRow
+            flush
+            testID="filter.score.exact"
+            label={t('trip.filter.atLeast')}
+            value={minScore ?? 0}
+            min={0}
+            max={100}
+            step={5}
+            onChange={(score) => onChange(score || undefined)}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

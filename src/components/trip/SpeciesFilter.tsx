@@ -67,9 +67,11 @@ export function SpeciesFilter({ tripId, taxonId, onChange }: Choice & { tripId: 
         label={chosen?.taxon.commonName ?? t('trip.filter.species')}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('trip.filter.species')}>
-        <Choices groups={groups} taxonId={taxonId} onChange={choose} />
-      </Sheet>
+      {open && (
+        <Sheet onClose={() => setOpen(false)} title={t('trip.filter.species')}>
+          <Choices groups={groups} taxonId={taxonId} onChange={choose} />
+        </Sheet>
+      )}
     </>
   );
 }

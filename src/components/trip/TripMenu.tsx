@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
+import { CameraClockSheet } from '@/components/filing/CameraClockSheet';
+import { MergeTripsSheet } from '@/components/filing/MergeTripsSheet';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
-import { Sheet } from '@/components/kit/Sheet';
-import { CameraClockSheet } from '@/components/trips/CameraClockSheet';
-import { MergeTripsSheet } from '@/components/trips/MergeTripsSheet';
+import { closing, Sheet } from '@/components/kit/Sheet';
 import { useDeleteTrip } from '@/hooks/useDeleteTrip';
 import { usePickBest } from '@/hooks/usePickBest';
 import { useScoreAgain } from '@/hooks/useScoreAgain';
@@ -25,17 +25,14 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
   const scoreAgain = useScoreAgain(summary);
   const remove = useDeleteTrip();
 
-  const closeAnd = (act: () => unknown) => () => {
-    onClose();
-    act();
-  };
+  const closeAnd = closing(onClose);
 
   if (step === 'export') return <ExportSheet summary={summary} onClose={onClose} />;
   if (step === 'rename') return <RenameTripDialog trip={trip} onClose={onClose} />;
   if (step === 'merge') return <MergeTripsSheet trip={trip} onClose={onClose} />;
   if (step === 'clock') return <CameraClockSheet tripId={trip.id} onClose={onClose} />;
   return (
-    <Sheet open testID="tripMenu" title={tripTitle(trip)} onClose={onClose}>
+    <Sheet testID="tripMenu" title={tripTitle(trip)} onClose={onClose}>
       <RowCard>
         {trip.state !== 'ended' && (
           <ListRow

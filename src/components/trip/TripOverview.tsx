@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { DemoNote } from '@/components/demo/DemoNote';
 import { ExportButton } from '@/components/export/ExportButton';
+import { TripOffers } from '@/components/filing/TripOffers';
 import { TripPills } from '@/components/journal/TripPills';
 import { tripWhen } from '@/components/journal/tripWords';
 import { Button } from '@/components/kit/Button';
 import { CountTile } from '@/components/kit/CountTile';
 import { Text } from '@/components/kit/Text';
-import { TripOffers } from '@/components/trips/TripOffers';
 import { useTripControls } from '@/hooks/useTripControls';
 import { t } from '@/i18n/t';
 import type { TripSummary } from '@/types/journal';

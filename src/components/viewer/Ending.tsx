@@ -4,12 +4,14 @@ import { Button } from '@/components/kit/Button';
 import { MARK_LOOKS } from '@/components/kit/PhotoPills';
 import { SpeciesRow } from '@/components/kit/SpeciesRow';
 import { Text } from '@/components/kit/Text';
+import { birdThumb } from '@/components/photos/birdThumb';
 import { BUTTON_MARKS } from '@/components/stage/MarkButton';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { useTripSpecies } from '@/hooks/useTripSpecies';
 import { formatCount } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
+import { nextToCull } from '@/rules/cullOrder';
 import type { SightingKey } from '@/types/firsts';
 import type { Mark } from '@/types/photo';
 import type { PhotoFilter } from '@/types/photoFilter';
@@ -17,11 +19,7 @@ import type { PhotoFilter } from '@/types/photoFilter';
 /** The trip's next species that still has frames to mark. */
 function NextBird({ tripId, taxonId }: SightingKey) {
   const navigation = useAppNavigation();
-  const groups = useTripSpecies(tripId).data ?? [];
-  const after = groups.findIndex((group) => group.taxon.id === taxonId) + 1;
-  const next = [...groups.slice(after), ...groups.slice(0, after)].find(
-    (group) => group.firstUnmarkedId && group.taxon.id !== taxonId,
-  );
+  const next = nextToCull(useTripSpecies(tripId).data ?? [], taxonId);
   if (!next) return null;
   const filter = { tripId, taxonId: next.taxon.id };
   return (
@@ -32,7 +30,7 @@ function NextBird({ tripId, taxonId }: SightingKey) {
       <SpeciesRow
         testID="viewer.nextSpecies"
         commonName={next.taxon.commonName}
-        thumbPath={next.best.bird.cropPath ?? next.best.thumbPath}
+        thumbPath={birdThumb(next.best)}
         detail={t('viewer.toMark', { count: next.frames - next.marked })}
         onPress={() =>
           navigation.replace('Viewer', { filter, photoId: next.firstUnmarkedId ?? undefined })

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DemoCredit } from '@/components/demo/DemoCredit';
 import { RetryPhoto } from '@/components/field/RetryPhoto';
 import { Text } from '@/components/kit/Text';
-import { passThrough } from '@/components/stage/passThrough';
+import { passThrough } from '@/components/kit/touch';
 import { whyUnscored } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
 import type { Role } from '@/theme';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/kit/Chip';
 import { FirstPill } from '@/components/kit/PhotoPills';
 import { Pill } from '@/components/kit/Pill';
-import { passThrough } from '@/components/stage/passThrough';
+import { passThrough } from '@/components/kit/touch';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { whyUnscored } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';

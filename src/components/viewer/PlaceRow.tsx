@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/kit/Chip';
 import { Text } from '@/components/kit/Text';
+import { passThrough } from '@/components/kit/touch';
 import { MARK_FILLS } from '@/components/stage/MarkButton';
-import { passThrough } from '@/components/stage/passThrough';
 import type { Culling } from '@/hooks/useCulling';
 import type { Marks } from '@/hooks/useMarks';
 import { t } from '@/i18n/t';

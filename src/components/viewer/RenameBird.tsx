@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Segments } from '@/components/kit/Segments';
 import { RenameSheet } from '@/components/naming/RenameSheet';
-import { useCoreQuery } from '@/hooks/useCoreQuery';
+import { useGroupBirds } from '@/hooks/useTripSpecies';
 import { t } from '@/i18n/t';
 import type { Burst } from '@/types/culling';
 import type { Detection } from '@/types/photo';
@@ -15,12 +15,7 @@ type Props = { tripId: string; bird: Detection; burst: Burst | null; onClose(): 
 export function RenameBird({ tripId, bird, burst, onClose }: Props) {
   const { taxonId } = bird;
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('photo');
-  const group = useCoreQuery(
-    ['journal.groupBirds', tripId, taxonId],
-    (core) => core.journal.groupBirds({ tripId, taxonId }),
-    ['photos'],
-    { fleeting: true },
-  );
+  const group = useGroupBirds({ tripId, taxonId });
   const inBurst = burst?.taxonId === taxonId ? burst.members.flatMap((frame) => frame.birds) : [];
   const ids = {
     photo: [bird.id],
@@ -29,7 +24,7 @@ export function RenameBird({ tripId, bird, burst, onClose }: Props) {
   };
 
   return (
-    <RenameSheet open onClose={onClose} detectionIds={ids[scope]} candidates={bird.candidates}>
+    <RenameSheet onClose={onClose} detectionIds={ids[scope]} candidates={bird.candidates}>
       <Segments
         testID="rename.scope"
         label={t('naming.scope')}

@@ -17,7 +17,6 @@ export function ScoreSheet({ bird, onClose }: { bird: Detection; onClose(): void
   const reason = unscoredReason(bird);
   return (
     <Sheet
-      open
       testID="scoreSheet"
       title={t(reason ? 'photo.noScore' : 'viewer.scoreTitle')}
       onClose={onClose}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { passThrough } from '@/components/kit/touch';
 import { Stage } from '@/components/stage/Darkroom';
-import { passThrough } from '@/components/stage/passThrough';
 import { Tool, Tools } from '@/components/stage/Tools';
 import { useCulling } from '@/hooks/useCulling';
 import { useBurstOf } from '@/hooks/useViewerData';

@@ -1,7 +1,7 @@
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { SectionHeading } from '@/components/kit/SectionHeading';
-import { Sheet } from '@/components/kit/Sheet';
+import { closing, Sheet } from '@/components/kit/Sheet';
 import { SwitchRow } from '@/components/kit/SwitchRow';
 import { Text } from '@/components/kit/Text';
 import type { Culling } from '@/hooks/useCulling';
@@ -27,16 +27,10 @@ export function ViewerMenu({ photo, bird, burst, culling, onRename, onClose }: P
   const dispatch = useAppDispatch();
   const autoAdvance = useAppSelector((state) => state.viewer.autoAdvance);
 
-  const doing = (act: () => void) => ({
-    right: null,
-    onPress() {
-      onClose();
-      act();
-    },
-  });
+  const doing = (act: () => void) => ({ right: null, onPress: closing(onClose)(act) });
 
   return (
-    <Sheet open testID="viewerMenu" title={photo.name} onClose={onClose}>
+    <Sheet testID="viewerMenu" title={photo.name} onClose={onClose}>
       <Text variant="detail" tone="soft">
         {joinFacts(
           formatDate(takenAt, utcOffsetMin),

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/kit/Text';
-import { passThrough } from '@/components/stage/passThrough';
+import { passThrough } from '@/components/kit/touch';
 import { XRayLegend } from '@/components/stage/XRayLegend';
 import { useFocusMap } from '@/hooks/useViewerData';
 import { formatPercent } from '@/i18n/format';

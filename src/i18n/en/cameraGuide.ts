@@ -10,7 +10,6 @@ export const cameraGuide = {
   shoot: 'It shows in the test below within seconds.',
   wordingVaries: 'Menu wording varies by body and firmware.',
   hasFtp: 'Bodies with FTP',
-  import: 'Import photos',
   noFtp: 'No FTP? Import from the card instead. Those photos get the same names and scores.',
 
   canon: 'Canon',

@@ -19,6 +19,7 @@ export const common = {
   openSystemSettings: 'Open phone settings',
   actionFailed: 'That didn’t work. Please try again.',
   saveFailed: 'That change couldn’t be saved. Please try again.',
+  undoFailed: 'That couldn’t be undone. Please try again.',
   loadFailedTitle: 'This didn’t load',
   loadFailed: 'Your photos are safe. Try again, or reopen the app if it keeps happening.',
   refreshFailed: 'This may be out of date.',

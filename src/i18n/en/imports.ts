@@ -1,5 +1,6 @@
 export const imports = {
   title: 'Import',
+  open: 'Import photos',
   from: 'Import from',
   'source.cardReader': 'Card reader',
   'source.usb': 'USB camera',

@@ -1,11 +1,8 @@
 export const journal = {
   title: 'Journal',
   trips: 'Your trips',
-  import: 'Import',
-  importPhotos: 'Import photos',
   emptyTitle: 'Your Journal is empty',
   empty: 'Each outing is kept here as a trip. Start one, or import your photos.',
-  demo: 'Demo',
   noPhotos: 'No photos',
   picks: { one: '{count} pick', other: '{count} picks' },
   lifers: { one: '{count} lifer', other: '{count} lifers' },
@@ -36,6 +33,7 @@ export const journal = {
     other:
       '{count} species will leave your life list, because this trip has your only photos of them: {names}.',
   },
+  deleteImport: 'Its import will be cancelled.',
   andMore: '{names} and {count} more',
   deleted: 'Trip deleted.',
   deleteFailed: 'The trip couldn’t be deleted. Please try again.',

@@ -11,7 +11,6 @@ export const lifeList = {
   emptyTitle: 'Your life list starts here',
   empty: 'Each new species you photograph waits here for you to confirm it.',
   goToField: 'Go to Field',
-  importPhotos: 'Import photos',
   order: 'Order of the list',
   'order.family': 'By family',
   'order.newest': 'Newest first',

@@ -10,7 +10,6 @@ export const report = {
   'why.waiting': 'The line starts as soon as the phone finds where it is.',
   'why.imported': 'These photos were imported, so no route was recorded.',
   'why.unrecorded': 'Location was off, not allowed or had no signal during this trip.',
-  useLocation: 'Use my location',
   pinGroup: '{name} and {count} more',
   seenHere: 'Seen here',
   'section.lifers': 'Lifers',

@@ -20,7 +20,6 @@ export const settings = {
   'location.denied': 'Location wasn’t allowed, so trips have no route and names use no region.',
   'location.blocked':
     'Location is blocked in your phone’s settings, so trips have no route and names use no region.',
-  allowLocation: 'Allow location',
 
   trips: 'Quiet trips',
   standby: 'Stand-by',

@@ -12,7 +12,6 @@ export const trip = {
   cullBirds: 'Cull bird by bird',
   progress: '{marked} of {frames} marked',
   openBest: 'Open the best frame',
-  dismissed: 'Dismissed',
   renames: {
     one: 'For the photo now named {name}.',
     other: 'For all {count} photos now named {name}.',

@@ -11,7 +11,6 @@ export const viewer = {
   autoAdvance: 'Move on after a mark',
   clearMark: 'Clear the mark',
   markFailed: 'A mark couldn’t be saved, so it was taken back.',
-  undoFailed: 'That couldn’t be undone. Please try again.',
   show: 'Show',
   gone: 'This photo has been deleted.',
   emptyTitle: 'No photos here now',

@@ -18,7 +18,7 @@ export function MergeTripsSheet({ trip, onClose }: { trip: Trip; onClose(): void
   }
 
   return (
-    <Sheet open testID="merge.sheet" title={t('filing.merge')} onClose={onClose}>
+    <Sheet testID="merge.sheet" title={t('filing.merge')} onClose={onClose}>
       <Loaded query={neighbours}>
         {(others) =>
           others.length === 0 ? (

@@ -5,3 +5,9 @@ export const passThrough = StyleSheet.create({
   all: { pointerEvents: 'none' },
   box: { pointerEvents: 'box-none' },
 });
+
+/** How far a finger may slip and still have tapped. */
+export const TAP_SLOP = 12;
+
+/** How long a single tap waits for a second. */
+export const DOUBLE_TAP_MS = 220;

@@ -12,6 +12,7 @@ import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { shiftWords } from '@/i18n/clockWords';
 import { joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
+
 import type { ClockShift, TripBody } from '@/types/cameraClock';
 
 import { ClockShiftForm } from './ClockShiftForm';
@@ -74,7 +75,7 @@ export function CameraClockSheet({ tripId, onClose }: { tripId: string; onClose(
     ['trips'],
   );
   return (
-    <Sheet open testID="clock.sheet" title={t('cameraClock.title')} onClose={onClose}>
+    <Sheet testID="clock.sheet" title={t('cameraClock.title')} onClose={onClose}>
       <Loaded query={clocks}>
         {([bodies, shifts]) => (
           <>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RowCard } from '@/components/kit/Card';
-import { SectionHeading } from '@/components/kit/SectionHeading';
-import { Text } from '@/components/kit/Text';
+import { RowCard } from './Card';
+import { SectionHeading } from './SectionHeading';
+import { Text } from './Text';
 
-type SectionProps = { title: string; children: ReactNode; testID?: string };
+type SectionProps = { title: string; children: ReactNode; id?: string; testID?: string };
 
-export function Section({ title, children, testID }: SectionProps) {
+export function Section({ title, children, ...view }: SectionProps) {
   return (
-    <View testID={testID} className="gap-2">
+    <View {...view} className="gap-2">
       <SectionHeading title={title} />
       {children}
     </View>
@@ -24,7 +24,7 @@ type Props = SectionProps & {
 };
 
 /** A headed card of rows. */
-export function SettingsCard({ children, footnote, after, ...section }: Props) {
+export function SectionCard({ children, footnote, after, ...section }: Props) {
   return (
     <Section {...section}>
       <RowCard>{children}</RowCard>

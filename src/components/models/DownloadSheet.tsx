@@ -6,9 +6,9 @@ import type { ModelStatus } from '@/models/modelStatus';
 import { DownloadButton } from './DownloadButton';
 import { DownloadCard } from './DownloadCard';
 
-type Props = { status: ModelStatus; open: boolean; onClose(): void };
+type Props = { status: ModelStatus; onClose(): void };
 
-export function DownloadSheet({ status, open, onClose }: Props) {
+export function DownloadSheet({ status, onClose }: Props) {
   const done = (
     <Button testID="models.done" size="main" label={t('common.done')} onPress={onClose} />
   );
@@ -16,7 +16,6 @@ export function DownloadSheet({ status, open, onClose }: Props) {
     <Sheet
       testID="models.sheet"
       title={t('models.progressLabel')}
-      open={open}
       onClose={onClose}
       footer={status.state === 'ready' ? done : <DownloadButton status={status} />}
     >

@@ -8,6 +8,7 @@ import { Text } from '@/components/kit/Text';
 import { useFieldChecks } from '@/hooks/useFieldChecks';
 import { formatBytes } from '@/i18n/format';
 import { t } from '@/i18n/t';
+
 import { STATED_MODEL_BYTES, type ModelStatus } from '@/models/modelStatus';
 
 import { downloadShare } from './downloadShare';
