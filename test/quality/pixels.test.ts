@@ -64,7 +64,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   },
 );
 
-test('a small view of a large turned frame is the frame shrunk, in a buffer of its own', async () => {
+test('small views of a large turned frame are true, each in a buffer of its own', async () => {
   const jpeg = await (await photo(3600, 2400)).withMetadata({ orientation: 8 }).toBuffer();
   const { picture } = await open(jpeg);
   const size = { width: 224, height: 224 };
@@ -74,6 +74,13 @@ test('a small view of a large turned frame is the frame shrunk, in a buffer of i
     .resize({ ...size, fit: 'fill' });
   expect(difference(view, await wanted.raw().toBuffer())).toBeLessThan(1.5);
   expect(view.buffer.byteLength).toBe(224 * 224 * 3);
+
+  const corner = await picture.rgb({ x: 900, y: 1800, w: 1500, h: 1800 }, size);
+  const cropped = sharp(jpeg)
+    .autoOrient()
+    .extract({ left: 900, top: 1800, width: 1500, height: 1800 })
+    .resize({ ...size, fit: 'fill' });
+  expect(difference(corner, await cropped.raw().toBuffer())).toBeLessThan(1.5);
 });
 
 test('shrinking blends fine stripes into grey', async () => {

@@ -9,7 +9,7 @@ import torch
 from PIL import Image
 from scipy import ndimage
 
-from training.quality.camera import CANVAS, Camera, log_uniform
+from training.quality.camera import CANVAS, Camera, from_image, log_uniform
 from training.quality.heads import Floats, Head, Point
 
 PATCH = 64
@@ -32,7 +32,7 @@ class Source:
         reach = side / zoom / 2
         box = (x - reach, y - reach, x + reach, y + reach)
         patch = self.image.resize((side, side), Image.Resampling.LANCZOS, box)
-        return np.asarray(patch, np.float32) / 255
+        return from_image(patch)
 
 
 def _load(head: Head) -> Source:
@@ -87,8 +87,14 @@ class BlurSamples:
         canvas = np.rot90(canvas.T if rng.random() < 0.5 else canvas, int(rng.integers(4)))
         if rng.random() < 0.15:
             canvas = 1 - canvas
-        if zoom <= 1 and rng.random() < 0.25:
-            canvas = self.camera.add_feathers(canvas)
+        if rng.random() < 0.33:
+            # Seen close, one colour of plumage fades into the next however sharp the frame is.
+            other = self.sources[rng.integers(len(self.sources))]
+            tones = other.cut(other.head.centre, rng.uniform(1, 3), CANVAS)
+            tones = ndimage.gaussian_filter(tones, log_uniform(rng, 1.2, 4), truncate=3)
+            canvas = canvas + rng.uniform(0.2, 0.62) * (tones - canvas)
+        if zoom <= 1 and rng.random() < 0.35:
+            canvas = self.camera.add_feathers(canvas, head.side * zoom * rng.uniform(0.4, 0.8))
         width = math.sqrt((CRISP_WIDTH * zoom) ** 2 + SHRINK_WIDTH**2 * max(0, 1 - zoom**2))
         tight = on_head and rng.random() < 0.7
         radius = max(10, head.side * zoom * rng.uniform(0.28, 0.5)) if tight else 60
@@ -104,17 +110,17 @@ class BlurSamples:
         blurred, added = self.camera.blur(canvas)
         patch, window = blurred[view], _round_window(radius, x, y)
         detail = np.abs(ndimage.laplace(canvas[view])) * window
-        if radius < 30 and rng.random() < 0.4:
+        if radius < 30 and rng.random() < 0.25:
             # What lies round the head is in another plane of focus, and must not count.
             around = canvas if rng.random() < 0.5 else backdrop
             around = around if rng.random() < 0.55 else self.camera.blur(around)[0]
-            beyond = np.hypot(_COLUMNS - x, _ROWS - y) - radius * rng.uniform(1.1, 1.6)
-            if rng.random() < 0.4:
+            beyond = np.hypot(_COLUMNS - x, _ROWS - y) - radius * rng.uniform(1.2, 1.7)
+            if rng.random() < 0.25:
                 # The bird's outline runs through the window, and its mask follows it roughly.
                 turn = rng.uniform(0, 2 * math.pi)
                 beyond = (_COLUMNS - x) * math.cos(turn) + (_ROWS - y) * math.sin(turn)
                 beyond -= radius * rng.uniform(0.5, 1)
-                window *= (0.4 - (beyond / radius + rng.normal(0, 0.1)) * 2.5).clip(0.1, 1)
+                window *= (0.25 - (beyond / radius + rng.normal(0, 0.1)) * 2.5).clip(0.1, 1)
             share = 0.5 + 0.5 * np.tanh(beyond / max(1.5, min(added, 4)))
             patch = patch + share * (around[view] - patch)
             detail *= 0

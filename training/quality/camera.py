@@ -65,6 +65,10 @@ def to_image(patch: Floats) -> Image.Image:
     return Image.fromarray((patch.clip(0, 1) * 255 + 0.5).astype(np.uint8))
 
 
+def from_image(image: Image.Image) -> Floats:
+    return np.asarray(image, np.float32) / np.float32(255)
+
+
 class Camera:
     def __init__(self, rng: np.random.Generator) -> None:
         self.rng = rng
@@ -73,7 +77,7 @@ class Camera:
         self.noises = [_noise_field(rng, grain) / (1 + grain**2) for grain in grains]
         self.feathers = [
             ndimage.rotate(
-                _noise_field(rng, (rng.uniform(0.4, 1), rng.uniform(1.5, 6))),
+                _noise_field(rng, (rng.uniform(0.4, 1), log_uniform(rng, 0.8, 6))),
                 rng.uniform(0, 180),
                 reshape=False,
                 mode="reflect",
@@ -85,11 +89,12 @@ class Camera:
         y, x = self.rng.integers(FIELD - side, size=2)
         return fields[self.rng.integers(len(fields))][y : y + side, x : x + side]
 
-    def add_feathers(self, canvas: Floats) -> Floats:
-        """Puts back the fine barbs that compression took out of the training photos."""
-        return canvas * (
-            1 + log_uniform(self.rng, 0.015, 0.12) * self._piece(self.feathers, CANVAS)
-        )
+    def add_feathers(self, canvas: Floats, radius: float) -> Floats:
+        """Puts back, round the middle, the fine barbs that compression took out of the photos."""
+        rows, columns = np.mgrid[:CANVAS, :CANVAS].astype(np.float32) - CANVAS / 2
+        on_bird = ((radius - np.hypot(rows, columns)) / 4).clip(0, 1)
+        barbs: Floats = on_bird * self._piece(self.feathers, CANVAS)
+        return canvas * (1 + log_uniform(self.rng, 0.02, 0.16) * barbs)
 
     def blur(self, canvas: Floats) -> tuple[Floats, float]:
         rng = self.rng
@@ -105,28 +110,29 @@ class Camera:
         return blurred.clip(1e-9) ** (1 / gamma), blur.width
 
     def develop(self, patch: Floats, width: float) -> tuple[Floats, float]:
-        """Tone, noise, denoising, sharpening and JPEG. Only sharpening changes the blur width."""
+        """Tone, noise, denoising, sharpening and compression. Sharpening narrows the blur."""
         rng = self.rng
         contrast = 1.0
+        if rng.random() < 0.08:
+            patch = patch * rng.uniform(1.2, 1.8)
         if rng.random() < 0.5:
-            contrast = log_uniform(rng, 0.15, 1.3)
+            contrast = log_uniform(rng, 0.25, 1.4)
             patch = patch.clip(1e-4) ** log_uniform(rng, 0.7, 1.4)
             patch = patch * contrast + rng.random() * (1 - contrast)
         if rng.random() < 0.7:
-            level = log_uniform(rng, 1, 26) / 255 * contrast**0.8
+            level = log_uniform(rng, 0.8, 18) / 255 * contrast
             noise = self._piece(self.noises, len(patch)) * level
             patch = patch + noise * (1 + rng.uniform(-1.2, 0.8) * (patch - 0.5))
         if rng.random() < 0.06:
-            patch = (
-                np.asarray(to_image(patch).filter(ImageFilter.MedianFilter(3)), np.float32) / 255
-            )
+            patch = from_image(to_image(patch).filter(ImageFilter.MedianFilter(3)))
         if rng.random() < 0.25:
             amount, radius = rng.uniform(0.2, 1), rng.uniform(0.5, 1.2)
             patch = patch + amount * (patch - ndimage.gaussian_filter(patch, radius))
             width = max(width**2 - 0.5 * amount * radius**2, (0.85 * width) ** 2) ** 0.5
-        image = to_image(patch)
-        if rng.random() < 0.5:
-            saved = io.BytesIO()
-            image.save(saved, "JPEG", quality=int(rng.integers(60, 99)))
-            image = Image.open(saved)
-        return np.asarray(image, np.float32) / 255, width
+        saved, choice = io.BytesIO(), rng.random()
+        if choice < 0.35:
+            return from_image(to_image(patch)), width
+        # Like HEIF and strong denoising, WebP turns noise into blotches with crisp rims.
+        kind = "JPEG" if choice < 0.72 else "WEBP"
+        to_image(patch).save(saved, kind, quality=int(rng.integers(60, 97)), method=0)
+        return from_image(Image.open(saved).convert("L")), width

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 from PIL import Image, ImageDraw, ImageFilter
 
-from training.quality.camera import log_uniform
+from training.quality.camera import from_image, log_uniform
 from training.quality.heads import Floats, Head, Point
 
 # These two match src/analysis/onnx/quality/qualityMeter.ts.
@@ -69,7 +69,7 @@ def repaint(dull: Eye, lit: bool, rng: np.random.Generator) -> Eye:
 def vary(eye: Eye, rng: np.random.Generator) -> Floats:
     """The view under other light and noise, and with the eye point and head size a little off."""
     x, y = rng.normal(0, 10, 2).clip(-24, 24)
-    view = np.asarray(eye.view(x, y, log_uniform(rng, 0.73, 1.4)), np.float32) / 255
+    view = from_image(eye.view(x, y, log_uniform(rng, 0.73, 1.4)))
     view = view[:, ::-1] if rng.random() < 0.5 else view
     view = np.rot90(view, int(rng.choice([-1, 1]))) if rng.random() < 0.2 else view
     view = view[..., rng.permutation(3)] if rng.random() < 0.3 else view

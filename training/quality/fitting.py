@@ -52,5 +52,6 @@ def to_planes(rgb: Tensor) -> Tensor:
 
 
 def to_grey(rgb: Tensor) -> Tensor:
-    weights = torch.tensor([0.299, 0.587, 0.114]).view(1, 3, 1, 1)
-    return functional.conv2d(to_planes(rgb), weights)
+    red, green, blue = to_planes(rgb).split([1, 1, 1], dim=1)
+    grey: Tensor = 0.299 * red + 0.587 * green + 0.114 * blue
+    return grey

@@ -17,7 +17,8 @@ CLUTTER_WEIGHT = 4.0
 
 
 def _around(planes: Tensor, side: int) -> Tensor:
-    return functional.avg_pool2d(planes, side, 1, side // 2, count_include_pad=False)
+    rows = functional.avg_pool2d(planes, (1, side), 1, (0, side // 2), count_include_pad=False)
+    return functional.avg_pool2d(rows, (side, 1), 1, (side // 2, 0), count_include_pad=False)
 
 
 def _length(colours: Tensor) -> Tensor:

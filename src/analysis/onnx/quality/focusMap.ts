@@ -4,7 +4,7 @@ import { centreOf } from '@/rules/boxes';
 import type { FocusMap } from '@/types/detection';
 import type { Box } from '@/types/geometry';
 
-import { type BlurReading, CELL, cutView, type View } from './graphs';
+import { type BlurReading, CELL, cutView, type QualityGraphs, type View } from './graphs';
 import { clamp, type Grid, gridOver } from './grids';
 import type { Target } from './headBlur';
 import { sharpnessOf } from './sharpnessScale';
@@ -12,11 +12,13 @@ import { sharpnessOf } from './sharpnessScale';
 const MOST_CELLS = 24 * 24;
 /** Added on each side of the bird, as a share of its mean side. */
 const MARGIN = 0.22;
-/** In a view's pixels: the most blur that shrinking leaves, and the least that can be told from it. */
+/** In a view's pixels: the most blur that shrinking leaves, and the least to be told from it. */
 const SHRINK_WIDTH = 0.5;
 const LEAST_SOFT_WIDTH = 0.7;
 /** In grey levels. */
-const FAINTEST_EDGE = 6;
+const FAINTEST_EDGE = 8;
+/** Keeps the edges of sharp twigs from being taken for those of a soft bird beside them. */
+const SURROUNDINGS_WEIGHT = 0.2;
 
 /** The bird and what lies round it, in whole cells. A small bird is not enlarged. */
 export function cutSurroundings(picture: Picture, box: Box): Promise<View> {
@@ -50,25 +52,29 @@ function widthUnder(window: Grid, { cellWidths, cellEvidence }: BlurReading): nu
   return weights.reduce((sum, weight, cell) => sum + weight * (cellWidths[cell] ?? 0), 0) / total;
 }
 
-export function focusMapOf(
+export async function measureFocus(
+  graphs: QualityGraphs,
   view: View,
-  reading: BlurReading,
   mask: Grid,
   head: HeadReading,
-): FocusMap {
+): Promise<FocusMap> {
   const { columns, rows } = mask;
+  const birdFirst = mask.values.map((share) => clamp(1.5 * share, SURROUNDINGS_WEIGHT, 1));
+  const reading = await graphs.blur(view, { columns, rows, values: birdFirst });
+  const face = gridOver(view.box, columns, rows, head.target.weightAt);
   const softWidth = Math.max(head.softWidth * view.scale, LEAST_SOFT_WIDTH);
-  // Whatever more blur this view shows on the head came from shrinking, and is taken off every cell.
-  const onHead = widthUnder(gridOver(view.box, columns, rows, head.target.weightAt), reading);
-  const surplus = onHead ** 2 - (head.softness * softWidth) ** 2;
+  // Any more blur that this view shows on the head came from shrinking, and is taken off all cells.
+  const surplus = widthUnder(face, reading) ** 2 - (head.softness * softWidth) ** 2;
   const fromShrinking = clamp(surplus, 0, SHRINK_WIDTH ** 2);
-  const focusAt = (width = 0) =>
-    Math.round(100 * sharpnessOf(Math.sqrt(Math.max(0, width ** 2 - fromShrinking)) / softWidth));
+
   const focus = Array.from(reading.cellEvidence, (evidence, cell) => {
-    if (evidence < FAINTEST_EDGE) return -1;
     // Smooth plumage looks like blur, so on the bird the nearest real edges decide.
-    const onBird = (mask.values[cell] ?? 0) >= 0.3;
-    return focusAt((onBird ? reading.nearbyWidths : reading.cellWidths)[cell]);
+    const onBird = (mask.values[cell] ?? 0) >= 0.4;
+    if (!onBird && evidence < FAINTEST_EDGE) return -1;
+    const width = (onBird ? reading.nearbyWidths : reading.cellWidths)[cell] ?? 0;
+    const own = sharpnessOf(Math.sqrt(Math.max(0, width ** 2 - fromShrinking)) / softWidth);
+    const onFace = face.values[cell] ?? 0;
+    return Math.round(100 * (own + onFace * (sharpnessOf(head.softness) - own)));
   });
   const percents = Array.from(mask.values, (value) => Math.round(100 * value));
   return { box: view.box, columns, rows, focus, mask: percents };

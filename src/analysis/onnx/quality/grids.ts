@@ -1,4 +1,5 @@
 import type { BirdMask } from '@/analysis/onnx/birdAnatomy';
+import { pointIn } from '@/analysis/onnx/regions';
 import type { Box, Point, Size } from '@/types/geometry';
 
 /** Values 0–1, row by row, laid over a view of the picture. */
@@ -25,6 +26,17 @@ export function gridOver(
     }),
   );
   return { columns, rows, values };
+}
+
+/** The mask's centre of mass. */
+export function middleOf({ box, columns, rows, values }: BirdMask): Point {
+  const total = values.reduce((sum, value) => sum + value, Number.MIN_VALUE);
+  const mean = (placeOf: (cell: number) => number) =>
+    values.reduce((sum, value, cell) => sum + value * (placeOf(cell) + 0.5), 0) / total;
+  return pointIn(box, {
+    x: mean((cell) => cell % columns) / columns,
+    y: mean((cell) => Math.floor(cell / columns)) / rows,
+  });
 }
 
 /** How much of the picture is bird at a point, blended from the four nearest cells. */

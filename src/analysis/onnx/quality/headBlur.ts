@@ -4,12 +4,14 @@ import { areaOf, centreOf, pixelSquareAround } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 
 import { CELL, cutView, type QualityGraphs } from './graphs';
-import { clamp, gridOver, maskAt } from './grids';
+import { clamp, gridOver, maskAt, middleOf } from './grids';
 
 /** A larger head is shrunk to this many pixels, which averages noise away. None is enlarged. */
 const HEAD_PIXELS = 192;
 /** A head's usual size beside the square root of its bird's box. */
 const USUAL_HEAD_SHARE = 0.36;
+/** How much of the body stands in for a head that is out of sight, in head sizes. */
+const BODY_SIDE = 1.5;
 /** Where the window has fallen to a half, in head sizes. */
 const WINDOW_RADIUS = 0.3;
 const WINDOW_CELLS = 16;
@@ -25,20 +27,22 @@ export type Target = {
   weightAt(point: Point): number;
 };
 
-/** The face, centred near the eye, or the whole bird when no head was found. */
+/** The face, centred near the eye, or the middle of the body when no head was found. */
 export function targetOf(
   { box, headBox, eye, mask }: BirdAnatomy,
   { width, height }: Size,
 ): Target {
-  const judged = headBox ?? box;
-  const side = Math.max(judged.w * width, judged.h * height, 2 * CELL);
-  const middle = centreOf(judged);
+  const headSize = headBox
+    ? Math.max(headBox.w * width, headBox.h * height)
+    : USUAL_HEAD_SHARE * Math.sqrt(areaOf(box) * width * height);
+  const side = Math.max(headSize * (headBox ? 1 : BODY_SIDE), 2 * CELL);
+  const middle = headBox ? centreOf(headBox) : middleOf(mask);
   const centre =
     headBox && eye ? { x: (3 * eye.x + middle.x) / 4, y: (3 * eye.y + middle.y) / 4 } : middle;
   return {
     centre,
     side,
-    headSize: headBox ? side : USUAL_HEAD_SHARE * Math.sqrt(areaOf(box) * width * height),
+    headSize,
     weightAt(point) {
       const distance = Math.hypot((point.x - centre.x) * width, (point.y - centre.y) * height);
       const onBird = clamp(1.5 * maskAt(mask, point), 0.1, 1);

@@ -3,9 +3,9 @@ import type { PackModels } from '@/analysis/onnx/packModels';
 import type { Picture } from '@/ports/pixels';
 import type { Finding } from '@/types/detection';
 
-import { cutSurroundings, focusMapOf } from './focusMap';
+import { cutSurroundings, measureFocus } from './focusMap';
 import { CELL, cutView, openQualityGraphs } from './graphs';
-import { type Grid, gridOver, maskAt } from './grids';
+import { gridOver, maskAt } from './grids';
 import { measureBlur, pixelSquareAt, targetOf } from './headBlur';
 import { sharpnessOf, softWidth } from './sharpnessScale';
 
@@ -15,8 +15,6 @@ export type QualityMeter = { measure(picture: Picture, bird: BirdAnatomy): Promi
 
 /** The catchlight graph was fitted on this share of the head round the eye, at this size. */
 const EYE_VIEW = { headShare: 0.45, size: { width: 40, height: 40 } };
-
-const EVERYWHERE: Grid = { columns: 2, rows: 2, values: Float32Array.of(1, 1, 1, 1) };
 
 function cutEye(picture: Picture, { eye, headHidden }: BirdAnatomy, headSize: number) {
   if (!eye || headHidden) return null;
@@ -46,7 +44,7 @@ export async function createQualityMeter(models: PackModels): Promise<QualityMet
         sharpness: sharpnessOf(head.softness),
         catchlight: eye !== null && (await graphs.catchlight(eye)) >= 0.5,
         separation: await graphs.separation(surroundings, mask),
-        focusMap: focusMapOf(surroundings, await graphs.blur(surroundings, EVERYWHERE), mask, head),
+        focusMap: await measureFocus(graphs, surroundings, mask, head),
       };
     },
   };

@@ -1,10 +1,10 @@
 import type { Size } from '@/types/geometry';
 
 /** Blur of this share of the head's size takes the detail out of the feathers round the eye. */
-const HEAD_SHARE = 0.01;
+const HEAD_SHARE = 0.009;
 /** However small the head, blur that a screen this many pixels wide cannot show is forgiven. */
-const SCREEN_PIXELS = 2400;
-const SCREEN_BLUR = 1.15;
+const SCREEN_PIXELS = 2600;
+const SCREEN_BLUR = 1.1;
 
 /** The blur width, in the picture's pixels, at which a head of this size turns soft. */
 export function softWidth(headPixels: number, { width, height }: Size): number {
