@@ -1,4 +1,5 @@
 import type { FilesPort } from '@/ports/files';
+import { createBreather } from '@/utils/pause';
 
 import { isIntact, sizeOf } from './fileChecks';
 import { FetchError, type HostClient } from './hostClient';
@@ -54,12 +55,14 @@ async function joinParts(
 ) {
   const path = joinedPath(pack, file);
   const joined = await sizeOf(files, path);
+  const breathe = createBreather();
   for (const { part, start } of partsLeft(file, joined)) {
     const partPath = await host.fetchBlob(part, incomingFolder(pack), (bytes) =>
       onProgress(start + bytes),
     );
     for (let offset = Math.max(0, joined - start); offset < part.bytes; offset += SLICE_BYTES) {
       await files.append(path, await files.read(partPath, { offset, length: SLICE_BYTES }));
+      await breathe();
     }
     await files.remove(partPath);
   }

@@ -1,4 +1,5 @@
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import type { FileInfo, FilesPort } from '@/ports/files';
 
@@ -7,6 +8,8 @@ import { download } from './download';
 import { nameOf, nativePath, uriOf, writableFile } from './storage';
 
 type Entry = File | Directory;
+
+const HASHED_AT_ONCE_BYTES = 4 << 20;
 
 function find(path: string): Entry | null {
   const file = new File(uriOf(path));
@@ -60,6 +63,17 @@ async function relocate(how: 'copy' | 'move', from: string, to: string): Promise
   await source[how](source instanceof File ? target : new Directory(target.uri));
 }
 
+/**
+ * `File.md5` holds up JavaScript, for seconds on a model file. The older API hashes on a thread of
+ * its own, but reads only app storage, and on iOS takes the whole file into memory.
+ */
+async function md5Of(path: string): Promise<string | null | undefined> {
+  const file = new File(uriOf(path));
+  if (file.size <= HASHED_AT_ONCE_BYTES || Paths.isAbsolute(path)) return file.md5;
+  const info = await getInfoAsync(file.uri, { md5: true });
+  return info.exists ? info.md5 : null;
+}
+
 export const phoneFiles: FilesPort = {
   nativePath,
   async stat(path) {
@@ -86,7 +100,7 @@ export const phoneFiles: FilesPort = {
   move: (from, to) => relocate('move', from, to),
   remove: async (path) => find(path)?.delete(),
   async md5(path) {
-    const { md5 } = new File(uriOf(path));
+    const md5 = await md5Of(path);
     if (!md5) throw new Error(`The file at ${path} cannot be read.`);
     return md5;
   },

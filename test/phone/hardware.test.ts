@@ -6,6 +6,7 @@ import { CHANNEL_GRAPH } from '@/phone/channelGraph';
 import { androidReach, iphoneReach } from '@/phone/hotspot';
 
 import { sampleShot } from '../../dev/samples/shots';
+import { md5, noise } from '../models/support/hostedPack';
 import { openPhone, PLATFORMS } from './openPhone';
 
 test.each([
@@ -47,6 +48,15 @@ test('all that the app stores on an iPhone is left out of backups', async () => 
   await ports.files.write('photos/1.jpg', '');
   const stored = readdirSync(phone.documents).map((name) => join(phone.documents, name));
   expect(stored).toEqual(phone.notBackedUp);
+});
+
+test.each(PLATFORMS)('on %s a model file is hashed while JavaScript runs on', async (platform) => {
+  const { phone, ports } = await openPhone(platform);
+  const blocking = jest.spyOn(phone.fileSystem.FileSystemFile.prototype, 'md5', 'get');
+  const content = noise('model', 5_000_000);
+  await ports.files.write('models/large.onnx', content);
+  expect(await ports.files.md5('models/large.onnx')).toBe(md5(content));
+  expect(blocking).not.toHaveBeenCalled();
 });
 
 test('a session is released only after its run', async () => {

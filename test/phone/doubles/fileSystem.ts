@@ -5,6 +5,20 @@ import { dirname, join } from 'node:path';
 import { createDownloadTask } from './downloadTask';
 import type { System } from './system';
 
+const md5Of = (path: string) => createHash('md5').update(fs.readFileSync(path)).digest('hex');
+
+/** After FileSystemLegacyModule.swift and .kt. */
+export function createLegacyFileSystem({ pathOf, documents }: System) {
+  return {
+    async getInfoAsync(uri: string, options: { md5?: boolean }) {
+      const path = pathOf(uri);
+      if (!path.startsWith(documents)) throw new Error(`Location '${uri}' isn't readable.`);
+      const exists = fs.existsSync(path);
+      return { exists, ...(exists && options.md5 && { md5: md5Of(path) }) };
+    },
+  };
+}
+
 /** expo-file-system's native module on node:fs, after its FileSystem*.swift and FileSystem*.kt. */
 export function createFileSystem(system: System) {
   const { android, pathOf, uriOf } = system;
@@ -51,9 +65,7 @@ export function createFileSystem(system: System) {
       return this.stats ? Math.floor(this.stats.mtimeMs) : null;
     }
     get md5() {
-      return this.exists
-        ? createHash('md5').update(fs.readFileSync(this.path)).digest('hex')
-        : null;
+      return this.exists ? md5Of(this.path) : null;
     }
     create(): void {
       fs.writeFileSync(this.path, '', { flag: 'wx' });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { createTcpSocketsDouble } from '../../camera/support/tcpSocketsDouble';
 import { createExtras } from './extras';
-import { createFileSystem } from './fileSystem';
+import { createFileSystem, createLegacyFileSystem } from './fileSystem';
 import { createImages } from './images';
 import { createLocation } from './location';
 import { createNetwork } from './network';
@@ -30,6 +30,7 @@ export function installPhone(
   const notBackedUp: string[] = [];
   const tcp = createTcpSocketsDouble(platform);
   const fileSystem = createFileSystem(system);
+  const legacyFileSystem = createLegacyFileSystem(system);
   const images = createImages(system, unreleased);
   const location = createLocation(system);
   const speech = createSpeech(system);
@@ -67,6 +68,7 @@ export function installPhone(
     'expo-crypto': { randomUUID, getRandomValues: randomFillSync },
     'expo-device': hardware,
     'expo-document-picker': pickers.documents,
+    'expo-file-system/legacy': legacyFileSystem,
     'expo-image-manipulator': images.manipulator,
     'expo-image-picker': pickers.images,
     'expo-location': location.library,
