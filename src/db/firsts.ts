@@ -14,6 +14,7 @@ import type { Db } from './database';
 import { built, listedRows } from './queryTools';
 import { tripFirsts } from './schema/firsts';
 import { appearances, sightings } from './schema/sightings';
+import { isSeenBefore } from './seenBefore';
 import { listedKeys } from './sightings';
 
 /** Joins a sighting and its first. */
@@ -110,8 +111,8 @@ export const shownFirstColumns = {
   ...getTableColumns(tripFirsts),
   pending: hasLifeState('pending').mapWith(Boolean),
   canReopen: hasLifeState('dismissed').mapWith(Boolean),
-  seenBefore: sql`not sightings.isDemo and exists (
-    select 1 from seenBefore where taxonId = sightings.taxonId)`.mapWith(Boolean),
+  seenBefore: sql`not sightings.isDemo
+    and ${isSeenBefore(sql`sightings.taxonId`)}`.mapWith(Boolean),
 };
 
 const shownQuery = built((db) =>

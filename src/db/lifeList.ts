@@ -11,6 +11,7 @@ import { jsonFlag, jsonObject, readJson } from './jsonRows';
 import { coverDetectionId, isSureLifer, liferDetectionId } from './lifeEntries';
 import { lifeEntries } from './schema/firsts';
 import { taxa } from './schema/taxa';
+import { afterLump, isSeenBefore } from './seenBefore';
 import type { Paging } from './tripSummaries';
 
 const entries = sql`lifeEntries
@@ -33,7 +34,7 @@ const rowFields = {
     from detections where detections.id = ${coverDetectionId})`,
 };
 
-const seenBefore = jsonFlag(sql`lifeEntries.taxonId in (select taxonId from seenBefore)`);
+const seenBefore = jsonFlag(isSeenBefore(sql`lifeEntries.taxonId`));
 
 /** Entries of every state, in taxonomic sequence. */
 export function listLifeRows(db: Db): Promise<LifeRow[]> {
@@ -50,16 +51,17 @@ export function listLifeTaxonIds(db: Db): Promise<number[]> {
 
 export function countLifeList(db: Db): Promise<LifeCounts> {
   const inState = (state: LifeState) => sql`count(*) filter (where state = ${state})`;
+  const listed = afterLump(sql`seenBefore.taxonId`);
   const counts = jsonObject<LifeCounts>({
     confirmed: inState('confirmed'),
     pending: inState('pending'),
     dismissed: inState('dismissed'),
     sure: sql`count(*) filter (where state = 'pending' and ${isSureLifer})`,
     families: sql`count(distinct family) filter (where state = 'confirmed')`,
-    seenBefore: sql`(select count(*) from seenBefore)`,
+    seenBefore: sql`(select count(distinct ${listed}) from seenBefore)`,
     toPhotograph: sql`(
-      select count(*) from seenBefore
-      where taxonId not in (select taxonId from lifeEntries where state = 'confirmed'))`,
+      select count(distinct ${listed}) from seenBefore where ${listed} not in (
+        select ${afterLump(sql`lifeEntries.taxonId`)} from lifeEntries where state = 'confirmed'))`,
   });
   return readJson(db, sql`select ${counts} from lifeEntries cross join taxa on id = taxonId`);
 }

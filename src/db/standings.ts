@@ -5,10 +5,10 @@ import type { Db } from './database';
 import { firstOfSighting } from './firsts';
 import { amongListed, built } from './queryTools';
 import { lifeEntries, tripFirsts } from './schema/firsts';
-import { seenBefore } from './schema/seenBefore';
 import { sightings } from './schema/sightings';
 import { taxa } from './schema/taxa';
 import { trips } from './schema/trips';
+import { isSeenBefore } from './seenBefore';
 
 const standingsQuery = built((db) => {
   const year = localYear(sql.placeholder('takenAt'), sql.placeholder('utcOffsetMin'));
@@ -19,11 +19,13 @@ const standingsQuery = built((db) => {
       commonName: taxa.commonName,
       tripIsOpen: sql`${trips.endedAt} is null`.mapWith(Boolean),
       dismissed: sql`${sightings.dismissed} is 1`.mapWith(Boolean),
+      sure: sightings.sure,
       bestScore: sightings.bestScore,
+      bestPhotoId: sightings.bestPhotoId,
       firstKind: tripFirsts.kind,
       firstPhotoId: tripFirsts.photoId,
       lifeState: lifeEntries.state,
-      seenBefore: sql`${seenBefore.taxonId} not null`.mapWith(Boolean),
+      seenBefore: isSeenBefore(sql`taxa.id`).mapWith(Boolean),
       seenThatYear: sql`exists (
         select 1 from appearances where taxonId = taxa.id and ledger = 'real' and year = ${year}
       )`.mapWith(Boolean),
@@ -33,7 +35,6 @@ const standingsQuery = built((db) => {
     .leftJoin(sightings, and(eq(sightings.tripId, trips.id), eq(sightings.taxonId, taxa.id)))
     .leftJoin(tripFirsts, firstOfSighting)
     .leftJoin(lifeEntries, eq(lifeEntries.taxonId, taxa.id))
-    .leftJoin(seenBefore, eq(seenBefore.taxonId, taxa.id))
     .where(amongListed(taxa.id, 'taxonIds'))
     .prepare();
 });

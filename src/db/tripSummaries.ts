@@ -7,13 +7,14 @@ import { frameOfBird, frameOfPhoto } from './frames';
 import { jsonObject } from './jsonRows';
 import { built } from './queryTools';
 import { trips } from './schema/trips';
+import { isSeenBefore } from './seenBefore';
 
 /** The demo has no part in the life list, so its lifers need no confirming. */
 const countLifers = (state: 'confirmed' | 'pending') => sql`(
   select count(*) from tripFirsts
   where tripId = trips.id and kind = 'lifer' and ${state} = iif(trips.isDemo, 'confirmed', (
     select state from lifeEntries where taxonId = tripFirsts.taxonId
-      and not exists (select 1 from seenBefore where taxonId = tripFirsts.taxonId))))`;
+      and not ${isSeenBefore(sql`tripFirsts.taxonId`)})))`;
 
 const bestBird = sql`(
   select bestDetectionId from sightings where sightings.tripId = trips.id

@@ -8,6 +8,8 @@ import { isSure, scoreOf } from '@/rules/score';
 /** A photo's birds, and how their taxa stood before it was saved and after. */
 export type Arrival = { tripId: string; birds: FoundBird[]; before: Standing[]; after: Standing[] };
 
+const ON_THE_LIFE_LIST = ['firstPhotoId', 'bestPhotoId', 'sure'] as const;
+
 /** Sends the `first` events of a saved photo, and tells the announcer if its trip is open. */
 export function createNewsDesk(events: Events, announce: (news: BirdNews) => void) {
   return function report({ tripId, birds, before, after }: Arrival): void {
@@ -17,9 +19,7 @@ export function createNewsDesk(events: Events, announce: (news: BirdNews) => voi
       if (!was || !photoId) continue;
       const kind = newFirst(was, now, tripIsOpen);
       if (kind) events.emit({ type: 'first', kind, tripId, photoId, taxonId, scientificName });
-      if (photoId !== was.firstPhotoId || now.bestScore !== was.bestScore) {
-        events.changed('lifeList');
-      }
+      if (ON_THE_LIFE_LIST.some((fact) => now[fact] !== was[fact])) events.changed('lifeList');
       if (!tripIsOpen) continue;
       const own = birds.filter((bird) => bird.taxonId === taxonId);
       const scores = own.flatMap((bird) => scoreOf(bird) ?? []);

@@ -1,5 +1,6 @@
 import { strFromU8, Unzip, UnzipInflate } from 'fflate';
 
+import { INCOMING_FOLDER } from '@/photos/paths';
 import type { FileInfo, FilesPort } from '@/ports/files';
 import { createBreather } from '@/utils/pause';
 
@@ -8,7 +9,7 @@ import { ListRefused } from './refusal';
 /** Some 300,000 observations. */
 export const MAX_LIST_BYTES = 64_000_000;
 
-export const UNZIPPED_PATH = 'unzipped-list.csv';
+export const UNZIPPED_PATH = `${INCOMING_FOLDER}/list.csv`;
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** Without a JIT, unpacking this much takes about one frame. */

@@ -6,7 +6,7 @@ import type { FetchFailure } from '@/models/modelStatus';
 import type { ServiceContext } from '@/serviceContext';
 import type { Taxon, TaxonReview } from '@/types/taxon';
 
-import { fetchNewerList, INCOMING_FOLDER } from './fetchList';
+import { fetchNewerList, LIST_FOLDER } from './fetchList';
 import { installBundledList, installList } from './installList';
 import { searchTaxa } from './searchTaxa';
 
@@ -48,7 +48,7 @@ export async function createTaxaService({ ports, db, transact, events, onClose }
       if (error instanceof FetchError) return { outcome: 'failed', reason: error.reason };
       throw error;
     } finally {
-      await ports.files.remove(INCOMING_FOLDER);
+      await ports.files.remove(LIST_FOLDER);
     }
   }
 

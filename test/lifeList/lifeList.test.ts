@@ -107,3 +107,16 @@ test('undoing Dismiss brings back confirmation and cover, but no earlier mistake
   expect(way && (await firsts.undoDismiss(way))).toBe(true);
   expect(await state()).toEqual(before);
 });
+
+test('screens hear when a frame makes a lifer sure, and not of a frame that changes nothing', async () => {
+  const { list, events, shoot } = await openLifeList();
+  await shoot({ taxonId: HERON, confidence: 0.6, sharpness: 0.9 });
+  const heard = jest.fn();
+  events.onChanged(['lifeList'], heard);
+  await shoot({ taxonId: HERON, confidence: 0.6, sharpness: 0.5 });
+  expect(heard).not.toHaveBeenCalled();
+
+  await shoot({ taxonId: HERON, confidence: 0.9, sharpness: 0.5 });
+  expect(heard).toHaveBeenCalled();
+  expect(await list.counts()).toMatchObject({ sure: 1 });
+});

@@ -2,7 +2,7 @@ import { EDITION_NAME, MAX_LIST_BYTES, type TaxonList } from '@/taxa/taxonList';
 
 import bundled from '../../assets/taxa/taxa-edition.json';
 import { hostPack } from '../models/support/hostedPack';
-import { KINGFISHER, NUTHATCH } from '../support/species';
+import { KINGFISHER, MALLARD, NUTHATCH } from '../support/species';
 import { relaunch, startTestCore } from '../support/testCore';
 import { BLACK_DUCK, hostList, nextYearsList } from './support/nextYear';
 import { openTaxa, rowOf } from './support/openTaxa';
@@ -77,6 +77,24 @@ test('following a split keeps the lifer and its cover, spares the demo and dismi
   await core.names.undo(way);
   expect(await core.firsts.entry(NUTHATCH)).toEqual(lifer);
   expect([await core.firsts.entry(102), await underReview()]).toEqual([null, [NUTHATCH]]);
+});
+
+test('a bird that was seen before stays so through a lump, under its old names and its new', async () => {
+  const host = await hostList(JSON.stringify(nextYearsList()));
+  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  for (const taxonId of [BLACK_DUCK, NUTHATCH]) await core.seenBefore.set(taxonId, true);
+  await core.taxa.refresh();
+  const { tripId } = await shoot({ birds: [{ taxonId: MALLARD }, { taxonId: 102 }] });
+  const seen = async () =>
+    (await core.firsts.ofTrip(tripId)).flatMap((first) => (first.seenBefore ? first.taxonId : []));
+  expect(await seen()).toEqual([MALLARD]);
+
+  await core.taxa.acceptReview(MALLARD, 103);
+  await core.firsts.confirm(103);
+  expect(await seen()).toEqual([103]);
+  expect(await core.lifeList.species(103)).toMatchObject({ seenBefore: true });
+  expect(await core.journal.summary(tripId)).toMatchObject({ lifers: 0, possibleLifers: 1 });
+  expect(await core.lifeList.counts()).toMatchObject({ seenBefore: 2, toPhotograph: 1 });
 });
 
 test('models still find a retired species, and a newer app brings its own list', async () => {
