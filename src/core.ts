@@ -56,7 +56,7 @@ export async function createCore(ports: CorePorts) {
   const models = await createModelService(context);
   const lifeCycle = await createLifeCycle(context);
   const filing = createFiling(context, lifeCycle);
-  const trips = createTripService(context, lifeCycle, filing);
+  const trips = createTripService(context, lifeCycle);
   const locator = createLocator(context);
   const tracker = createTracker(context, lifeCycle, locator);
   const sweeper = createSweeper(context);
@@ -64,6 +64,7 @@ export async function createCore(ports: CorePorts) {
   const announcer = createAnnouncer(context);
   const report = createNewsDesk(events, announcer.hear);
 
+  const intake = await createIntake(context, filing, sweeper);
   const packAnalyzer = createPackAnalyzer(ports, {
     installed: models.installed,
     lineages: taxa.lineages,
@@ -72,9 +73,9 @@ export async function createCore(ports: CorePorts) {
     analyzer: ports.wrapAnalyzer?.(packAnalyzer) ?? packAnalyzer,
     hasModels: () => models.installed() !== null,
     saveFindings: createSaveFindings(context, { sweeper, report }),
+    uploadsSoFar: intake.uploadsSoFar,
   });
 
-  const intake = await createIntake(context, filing, sweeper);
   const imports = createImportService(context, { intake, filing, sweeper, announcer });
   const camera = await createCameraService(context, intake);
   const field = createFieldService(context, {
@@ -119,7 +120,7 @@ export async function createCore(ports: CorePorts) {
     location: locator.api,
     light: createLightService(context, locator).api,
     places: createPlaceService(context).api,
-    photos: createPhotoService(context).api,
+    photos: { ...createPhotoService(context).api, wantThumbnail: queue.wantThumbnail },
     imports: imports.api,
     exports: createExportService(context).api,
     journal,
@@ -132,7 +133,7 @@ export async function createCore(ports: CorePorts) {
     bursts: createBurstService(context).api,
     marks: createMarkService(context).api,
     names,
-    removal: createRemovalService(context, sweeper).api,
+    removal: createRemovalService(context, { sweeper, cancelImport: imports.api.cancel }).api,
     cleanUp: createCleanUpService(context, sweeper).api,
     backup: createBackupService(context, { imports, intake, queue, sweeper }).api,
   };

@@ -85,5 +85,9 @@ export function createNodePixels(files: FilesPort): PixelsPort {
   // No operation is ever repeated, so the cache would only keep old frames alive.
   sharp.cache(false);
   sharp.concurrency(Math.min(availableParallelism(), 4));
-  return { open: async (path) => createPicture(await decode(files.nativePath(path)), files) };
+  return {
+    open: async (path) => createPicture(await decode(files.nativePath(path)), files),
+    // A JPEG decodes on one core, and takes about three times as long as the models do.
+    decodesAhead: Math.min(availableParallelism(), 3),
+  };
 }

@@ -86,6 +86,7 @@ export function createFixedAnalyzer(initiallyOn = false, changed = () => {}): Fi
     wrap: (real) => ({
       ...real,
       analyze: (photo) => (enabled ? analyze(photo) : real.analyze(photo)),
+      prepare: async () => (enabled ? undefined : real.prepare?.()),
     }),
     setEnabled(next) {
       enabled = next;

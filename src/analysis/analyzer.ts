@@ -19,5 +19,7 @@ export type AnalyzerPhoto = {
 export type Analyzer = {
   /** Every bird in the frame. Calls never overlap; the frames of a burst come in a row. */
   analyze(photo: AnalyzerPhoto): Promise<Finding[]>;
+  /** Does ahead of time what would otherwise hold up the first photo. */
+  prepare?(): Promise<void>;
   release(): Promise<void>;
 };

@@ -7,7 +7,7 @@ import { createOnnxAnalyzer } from './onnx/onnxAnalyzer';
 
 type Sources = { installed(): InstalledPack | null; lineages(): Promise<Lineage[]> };
 
-/** Runs whichever pack is installed, loading its models with the first photo that needs them. */
+/** Runs whichever pack is installed, loading its models when they are first needed. */
 export function createPackAnalyzer(ports: CorePorts, { installed, lineages }: Sources): Analyzer {
   let loaded: { pack: InstalledPack; analyzer: Analyzer } | null = null;
 
@@ -33,5 +33,9 @@ export function createPackAnalyzer(ports: CorePorts, { installed, lineages }: So
     return analyzer;
   }
 
-  return { analyze: async (photo) => (await current()).analyze(photo), release };
+  return {
+    analyze: async (photo) => (await current()).analyze(photo),
+    prepare: async () => void (await current()),
+    release,
+  };
 }

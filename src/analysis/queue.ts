@@ -1,50 +1,47 @@
-import { findPhoto, updatePhoto, type PhotoRow } from '@/db/photos';
+import type { PhotoRow } from '@/db/photos';
 import {
   claimForAnalysis,
   failPicture,
-  listNextPending,
-  listNextWithoutThumb,
+  findNextPending,
+  listNextPictures,
   resetUnfinished,
 } from '@/db/queue';
+import { findOpenTrip } from '@/db/trips';
 import { waitingState } from '@/photos/recordFile';
-import { saveBirdCrop, saveThumbnail } from '@/photos/thumbnails';
+import { saveBirdCrop } from '@/photos/thumbnails';
 import type { Picture } from '@/ports/pixels';
 import type { ServiceContext } from '@/serviceContext';
 import type { Position } from '@/types/geometry';
 import type { PhotoError } from '@/types/photo';
-import { createWorker } from '@/utils/worker';
+import { allEnded } from '@/utils/allEnded';
+import { createWorker, type Worker } from '@/utils/worker';
 
 import type { Analyzer } from './analyzer';
 import { createPictureLoader } from './pictureLoader';
+import { watchForRush } from './rush';
 import type { SaveFindings } from './saveFindings';
+import { createThumbnailer, outline } from './thumbnailer';
 
-type Parts = { analyzer: Analyzer; hasModels(): boolean; saveFindings: SaveFindings };
+type Parts = {
+  analyzer: Analyzer;
+  hasModels(): boolean;
+  saveFindings: SaveFindings;
+  uploadsSoFar(): number;
+};
 
-/**
- * Works through the pending photos, which SQLite holds, so a restart goes on where it stopped.
- * Where analysis cannot run yet, photos still get their thumbnails.
- */
+/** Works through the pending photos, which SQLite holds, so a restart goes on where it stopped. */
 export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
   const { ports, db, events, settings } = context;
-  const { analyzer, hasModels, saveFindings } = parts;
+  const { analyzer, hasModels, saveFindings, uploadsSoFar } = parts;
+  const canAnalyze = () => ports.phone.canAnalyze() && hasModels();
   const pictures = createPictureLoader(ports.pixels);
+  const thumbnailer = createThumbnailer(context, { canAnalyze, onUnreadable });
+  let knownTripId: string | undefined;
 
   async function regionOf({ lat, lon }: PhotoRow): Promise<Position | null> {
     if (lat === null || lon === null || !settings.current().locationOn) return null;
     const permission = await ports.location.permission();
     return permission === 'denied' || permission === 'blocked' ? null : { lat, lon };
-  }
-
-  async function outline(photo: PhotoRow, picture: Picture) {
-    const { width, height } = picture;
-    return { width, height, thumbPath: await saveThumbnail(picture, photo.id) };
-  }
-
-  async function saveOutline(photo: PhotoRow, picture: Picture): Promise<void> {
-    const outlined = await outline(photo, picture);
-    await updatePhoto(db, photo.id, outlined);
-    // Its trip may have been deleted while the thumbnail was made.
-    if (!(await findPhoto(db, photo.id))) await ports.files.remove(outlined.thumbPath);
   }
 
   async function findBirds(photo: PhotoRow, picture: Picture) {
@@ -66,10 +63,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
   }
 
   async function analyze(photo: PhotoRow, picture: Picture): Promise<void> {
-    const work = [outline(photo, picture), findBirds(photo, picture)] as const;
-    // Both must have let go of the picture before a failure of either releases it.
-    await Promise.allSettled(work);
-    const [outlined, birds] = await Promise.all(work);
+    const [outlined, birds] = await allEnded([outline(photo, picture), findBirds(photo, picture)]);
     await saveFindings({ photoId: photo.id, picture: outlined, birds });
   }
 
@@ -77,53 +71,76 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     if (await failPicture(db, photo, error)) events.emit({ type: 'analyzed', photoId: photo.id });
   }
 
+  /** A retried photo that still cannot be opened keeps its first, more exact reason. */
+  function onUnreadable(photo: PhotoRow): Promise<void> {
+    return fail(photo, photo.error ?? 'unreadable');
+  }
+
+  async function onFailure(photo: PhotoRow, picture: Picture, error: unknown): Promise<void> {
+    const modelsWereDeleted = !hasModels();
+    if (modelsWereDeleted) return resetUnfinished(db, waitingState(ports));
+    ports.onError(error);
+    await fail(photo, 'analysisFailed');
+    // Where making the thumbnail is what failed, that has just been reported.
+    await thumbnailer.save(photo, picture).catch(() => undefined);
+  }
+
+  /** Never for a trip that was open at launch: models that end the app would end every launch. */
+  async function prepareForNewTrip(): Promise<void> {
+    const trip = await findOpenTrip(db);
+    if (!trip || trip.id === knownTripId) return;
+    knownTripId = trip.id;
+    await analyzer.prepare?.();
+  }
+
   async function step(): Promise<boolean> {
-    const canAnalyze = ports.phone.canAnalyze() && hasModels();
-    if (!canAnalyze) await analyzer.release();
-    const [photo, next] = await (canAnalyze ? listNextPending(db) : listNextWithoutThumb(db));
+    const photo = canAnalyze() && (await findNextPending(db));
     if (!photo) {
-      await pictures.drop();
+      await pictures.expect([]);
+      await (canAnalyze() ? prepareForNewTrip() : analyzer.release());
       return false;
     }
-    if (canAnalyze && !(await claimForAnalysis(db, photo))) return true;
+    if (!(await claimForAnalysis(db, photo))) return true;
 
-    const picture = photo.picturePath
-      ? await pictures.open(photo.picturePath, next?.picturePath)
-      : null;
-    try {
-      // A retried photo that still cannot be opened keeps its first, more exact reason.
-      if (!picture) await fail(photo, photo.error ?? 'unreadable');
-      else if (canAnalyze) await analyze(photo, picture);
-      else await saveOutline(photo, picture);
-    } catch (error) {
-      const modelsWereDeleted = canAnalyze && !hasModels();
-      if (modelsWereDeleted) {
-        await resetUnfinished(db, waitingState(ports));
-      } else {
-        ports.onError(error);
-        await fail(photo, 'analysisFailed');
+    const rush = watchForRush(uploadsSoFar);
+    const picture = photo.picturePath ? await pictures.open(photo.picturePath) : null;
+    if (picture) {
+      try {
+        // A photo that was cut off before goes alone, so that it is never blamed for another.
+        const ahead = photo.attempts > 0 || rush.isOn() ? 0 : ports.pixels.decodesAhead;
+        await pictures.expect(await listNextPictures(db, ahead));
+        await analyze(photo, picture);
+      } catch (error) {
+        await onFailure(photo, picture, error);
+      } finally {
+        picture.release();
       }
-    } finally {
-      picture?.release();
-    }
+    } else await onUnreadable(photo);
     events.changed('photos');
+    await rush.giveWay();
     return true;
   }
 
   const worker = createWorker(step, ports.onError);
   context.onClose(async () => {
     await worker.stop();
-    await pictures.drop();
+    await pictures.expect([]);
     await analyzer.release();
   });
 
+  const hold: Worker['hold'] = (work) => worker.hold(() => thumbnailer.hold(work));
+
   return {
-    idle: worker.idle,
-    hold: worker.hold,
+    hold,
+    idle: () => worker.idle().then(thumbnailer.idle),
+    wantThumbnail: thumbnailer.want,
     async start(): Promise<void> {
       await resetUnfinished(db, waitingState(ports));
-      events.onChanged(['photos', 'models'], worker.wake);
-      worker.wake();
+      knownTripId = (await findOpenTrip(db))?.id;
+      for (const { wake } of [worker, thumbnailer]) {
+        events.onChanged(['photos', 'models', 'trips'], wake);
+        wake();
+      }
     },
   };
 }

@@ -9,19 +9,36 @@ import { photos } from './schema/photos';
 
 const MOST_INTERRUPTIONS = 3;
 
+const isPending = eq(photos.analysisState, 'pending');
+/** The newest live group first, imports last, each in capture order. */
+const queueOrder = [desc(photos.liveGroup), photos.takenAt, photos.stem];
+
 const pendingQuery = built((db) =>
   db
     .select()
     .from(photos)
-    .where(eq(photos.analysisState, 'pending'))
-    .orderBy(desc(photos.liveGroup), photos.takenAt, photos.stem)
-    .limit(2)
+    .where(isPending)
+    .orderBy(...queueOrder)
+    .limit(1)
     .prepare(),
 );
 
-/** The next two to analyse: the newest live group first, imports last, each in capture order. */
-export async function listNextPending(db: Db): Promise<PhotoRow[]> {
-  return pendingQuery(db).all();
+export async function findNextPending(db: Db): Promise<PhotoRow | null> {
+  return (await pendingQuery(db).get()) ?? null;
+}
+
+const picturesQuery = built((db) =>
+  db
+    .select({ path: photos.picturePath })
+    .from(photos)
+    .where(isPending)
+    .orderBy(...queueOrder)
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+export async function listNextPictures(db: Db, limit: number): Promise<string[]> {
+  return (await picturesQuery(db).all({ limit })).flatMap(({ path }) => path ?? []);
 }
 
 const withoutThumbQuery = built((db) =>
@@ -40,8 +57,8 @@ const withoutThumbQuery = built((db) =>
     .prepare(),
 );
 
-export async function listNextWithoutThumb(db: Db): Promise<PhotoRow[]> {
-  return withoutThumbQuery(db).all();
+export async function findNextWithoutThumb(db: Db): Promise<PhotoRow | null> {
+  return (await withoutThumbQuery(db).get()) ?? null;
 }
 
 export async function countWaiting(db: Db): Promise<number> {
@@ -104,6 +121,14 @@ const claimQuery = built((db) =>
 
 export async function claimForAnalysis(db: Db, photo: PhotoRow): Promise<boolean> {
   return (await claimQuery(db).all(photo)).length > 0;
+}
+
+export async function setOutline(
+  db: Db,
+  photo: PhotoRow,
+  outline: Pick<PhotoRow, 'thumbPath' | 'width' | 'height'>,
+): Promise<void> {
+  await db.update(photos).set(outline).where(withSamePicture).run(photo);
 }
 
 export async function failPicture(db: Db, photo: PhotoRow, error: PhotoError): Promise<boolean> {

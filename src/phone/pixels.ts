@@ -58,6 +58,8 @@ async function saveView(frame: ImageRef, wanted: Box, size: Size, options: SaveO
 export function createPhonePixels(files: FilesPort, inference: InferencePort): PixelsPort {
   const readRgb = createRgbReader(files, inference);
   return {
+    // A frame of 45 MP takes 180 MB.
+    decodesAhead: 1,
     async open(path) {
       const frame = await render(ImageManipulator.manipulate(uriOf(path)));
       return {

@@ -29,6 +29,7 @@ export function createUploads(
 ) {
   const { files, random, clock } = ports;
   const beingSaved = new Set<string>();
+  let received = 0;
   let skipped = 0;
 
   /**
@@ -62,6 +63,7 @@ export function createUploads(
     start: worker.wake,
     idle: worker.idle,
     hold: worker.hold,
+    uploadsSoFar: () => received,
     /** Uploads since launch that were not photos. */
     skippedUploads: () => skipped,
 
@@ -79,6 +81,7 @@ export function createUploads(
       beingSaved.add(id);
       try {
         await save(tempPath, { id, name, path, arrivedAt: clock.now() });
+        received += 1;
         return path;
       } finally {
         beingSaved.delete(id);

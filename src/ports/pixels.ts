@@ -12,4 +12,6 @@ export type Picture = Size & {
 export type PixelsPort = {
   /** Opens a JPEG or HEIF, honouring its orientation. Rejects when it cannot be decoded. */
   open(path: string): Promise<Picture>;
+  /** How many pictures there are cores and memory to decode while another is in use. */
+  decodesAhead: number;
 };

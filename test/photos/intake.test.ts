@@ -88,3 +88,34 @@ test('a file that is no photo is skipped and counted; a damaged photo is kept', 
   ]);
   expect((await app.core.field.checks()).skippedUploads).toBe(1);
 });
+
+test.each(['file', 'row'])(
+  'an upload whose %s cannot be saved is refused and leaves nothing',
+  async (part) => {
+    let failing: string | null = part;
+    const fail = () => Promise.reject(new Error('The disk is full.'));
+    const app = await startTestCore({
+      adaptPorts: ({ files, sql, ...ports }) => ({
+        ...ports,
+        files: {
+          ...files,
+          move: (from, to) => (failing === 'file' ? fail() : files.move(from, to)),
+        },
+        sql: {
+          ...sql,
+          run: (text, params) =>
+            failing === 'row' && text.startsWith('insert into "uploads"')
+              ? fail()
+              : sql.run(text, params),
+        },
+      }),
+    });
+    await expect(app.send('A.JPG', await shot())).rejects.toThrow('451');
+    expect(app.errors.splice(0)).toHaveLength(1);
+
+    failing = null;
+    await app.send('B.JPG', await shot());
+    expect(await app.photos()).toMatchObject([{ name: 'B.JPG' }]);
+    expect(storedFiles(app)).toHaveLength(1);
+  },
+);

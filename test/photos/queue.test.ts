@@ -55,6 +55,7 @@ test('a failed analysis fails that photo alone, and Retry runs it again', async 
   const failure = new Error('out of memory');
   const failed = await app.shoot({ birds: failure });
   expect(failed).toMatchObject({ analysisState: 'failed', error: 'analysisFailed' });
+  expect(failed.thumbPath).not.toBeNull();
   expect(app.errors.splice(0)).toEqual([failure]);
   expect((await app.shoot()).analysisState).toBe('done');
 
@@ -76,4 +77,64 @@ test('an interrupted analysis is tried again, and the third interruption fails t
     app = await startTestCore({ dataDir: snapshot(app), standIns });
   }
   expect(await app.photos()).toMatchObject([{ analysisState: 'failed', error: 'interrupted' }]);
+});
+
+test('a photo that waits behind another gets its thumbnail when a screen asks', async () => {
+  const app = await startTestCore();
+  app.standIns.analyzer.hold();
+  await app.fire();
+  await analyzing(app);
+  await app.fire({ takenAt: MORNING + 10_000 });
+  await until(async () => (await app.core.field.waiting()) === 2);
+
+  const [, id = ''] = await app.core.photos.ids();
+  await app.core.photos.wantThumbnail(id);
+  await until(async () => (await app.core.photos.get(id))?.thumbPath);
+  expect(await app.core.photos.get(id)).toMatchObject({ analysisState: 'pending', width: 480 });
+});
+
+test('a backlog is decoded once, with no more pictures open than the port allows', async () => {
+  const pictures = { decoded: 0, open: 0, most: 0 };
+  const app = await startTestCore({
+    adaptPorts: (ports) => ({
+      ...ports,
+      pixels: {
+        decodesAhead: 2,
+        async open(path) {
+          pictures.decoded += 1;
+          pictures.most = Math.max(pictures.most, (pictures.open += 1));
+          return { ...(await ports.pixels.open(path)), release: () => (pictures.open -= 1) };
+        },
+      },
+    }),
+  });
+  app.standIns.analyzer.hold();
+  await app.fire();
+  await analyzing(app);
+  for (let frame = 1; frame < 8; frame += 1) await app.fire({ takenAt: MORNING + 100 * frame });
+  await until(async () => (await app.core.field.waiting()) === 8);
+
+  app.standIns.analyzer.release();
+  await app.idle();
+  expect(pictures).toEqual({ decoded: 8, open: 0, most: 3 });
+});
+
+test('the models load when a trip starts, and never because of a launch', async () => {
+  let loads = 0;
+  const app = await startTestCore({
+    fixedAnalyzer: false,
+    adaptPorts: (ports) => ({
+      ...ports,
+      inference: { load: () => ports.inference.load().finally(() => (loads += 1)) },
+    }),
+  });
+  await app.idle();
+  expect(loads).toBe(0);
+
+  await app.core.trips.start();
+  await app.idle();
+  expect(loads).toBe(1);
+
+  await (await relaunch(app)).idle();
+  expect(loads).toBe(1);
 });

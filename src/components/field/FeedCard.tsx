@@ -11,6 +11,7 @@ import { ThumbBadge } from '@/components/kit/ThumbBadge';
 import { Thumbnail } from '@/components/kit/Thumbnail';
 import { Touchable } from '@/components/kit/Touchable';
 import { birdThumb } from '@/components/photos/birdThumb';
+import { RetryPhoto } from '@/components/photos/RetryPhoto';
 import { useEarlyThumbnail } from '@/hooks/useEarlyThumbnail';
 import { formatShutter, formatTime, joinFacts } from '@/i18n/format';
 import { photoTitle, whyUnscored } from '@/i18n/photoWords';
@@ -21,8 +22,8 @@ import type { FeedRow } from '@/types/feed';
 import type { Photo } from '@/types/photo';
 
 import { FeedPills } from './FeedPills';
+import { FeedStrip } from './FeedStrip';
 import { ReopenOffer } from './ReopenOffer';
-import { RetryPhoto } from './RetryPhoto';
 
 function Outcome({ photo }: { photo: Photo }) {
   const score = photo.detections[0]?.score ?? null;
@@ -43,7 +44,7 @@ function Outcome({ photo }: { photo: Photo }) {
 function remarks(photo: Photo): string {
   const [bird, ...others] = photo.detections;
   return joinFacts(
-    whyUnscored(photo),
+    photo.analysisState !== 'failed' && whyUnscored(photo),
     bird?.rank === 'species' && !isSure(bird.confidence) && t('photo.unsure'),
     others.length > 0 && t('field.moreBirds', { count: others.length }),
   );
@@ -59,11 +60,7 @@ function Words({ photo }: { photo: Photo }) {
         {photoTitle(photo)}
       </Text>
       {remark !== '' && (
-        <Text
-          testID="feed.remark"
-          variant="caption"
-          tone={photo.analysisState === 'failed' ? 'error' : 'soft'}
-        >
+        <Text testID="feed.remark" variant="caption" tone="soft">
           {remark}
         </Text>
       )}
@@ -115,16 +112,18 @@ export const FeedCard = memo(function FeedCard({ row }: { row: FeedRow }) {
   const reopenable = row.highlights.filter(({ first }) => first?.canReopen);
   return (
     <Card flush gold={hasLifer} testID="feed.row">
-      <View className="flex-row items-center gap-3 pr-3">
-        <Touchable
-          testID="feed.open"
-          className="flex-1 flex-row items-center gap-3 py-2 pl-2"
-          onPress={() => navigation.navigate('Viewer', { filter: { tripId }, photoId })}
-        >
-          <Summary row={row} />
-        </Touchable>
-        {analysisState === 'failed' && <RetryPhoto photoId={photoId} />}
-      </View>
+      <Touchable
+        testID="feed.open"
+        className="flex-row items-center gap-3 p-2 pr-3"
+        onPress={() => navigation.navigate('Viewer', { filter: { tripId }, photoId })}
+      >
+        <Summary row={row} />
+      </Touchable>
+      {analysisState === 'failed' && (
+        <FeedStrip tone="error" message={whyUnscored(row.photo)}>
+          <RetryPhoto photoId={photoId} />
+        </FeedStrip>
+      )}
       {reopenable.map(({ taxonId, commonName }) => (
         <ReopenOffer key={taxonId} tripId={tripId} taxonId={taxonId} name={commonName} />
       ))}
