@@ -19,6 +19,16 @@ class File {
   }
 }
 
+/** What stands in for each module that the phone's adapter needs a phone for. */
+export const socketDoubles = (native: ReturnType<typeof createTcpSocketsDouble>) => ({
+  'expo-file-system': { File },
+  '@/phone/storage': { uriOf: (path: string) => path },
+  'react-native': {
+    NativeModules: { TcpSockets: native.module },
+    NativeEventEmitter: native.NativeEventEmitter,
+  },
+});
+
 /** The phone's adapter on the library's own JavaScript. It must leave nothing behind. */
 function onPhone(platform: Platform, files: FilesPort): SocketsPort {
   const native = createTcpSocketsDouble(platform);
@@ -27,12 +37,9 @@ function onPhone(platform: Platform, files: FilesPort): SocketsPort {
     expect(native.crashes).toEqual([]);
   });
   jest.resetModules();
-  jest.doMock('expo-file-system', () => ({ File }));
-  jest.doMock('@/phone/storage', () => ({ uriOf: (path: string) => path }));
-  jest.doMock('react-native', () => ({
-    NativeModules: { TcpSockets: native.module },
-    NativeEventEmitter: native.NativeEventEmitter,
-  }));
+  for (const [name, double] of Object.entries(socketDoubles(native))) {
+    jest.doMock(name, () => double);
+  }
   return jest
     .requireActual<typeof import('@/phone/sockets')>('@/phone/sockets')
     .createPhoneSockets(files);
