@@ -1,3 +1,4 @@
+import { offsetInZone } from '@/light/zones';
 import type { ClockPort } from '@/ports/phone';
 import { HOUR } from '@/utils/time';
 
@@ -26,9 +27,7 @@ type Alarm = { at: number; callback(): void };
 function offsetIn(zone: Zone | undefined, at: number): number {
   if (typeof zone === 'number') return zone;
   if (zone === undefined) return 0 - new Date(at).getTimezoneOffset();
-  const named = new Date(at).toLocaleString('en', { timeZone: zone, timeZoneName: 'longOffset' });
-  const [, sign, hours = 0, minutes = 0] = /GMT([+-])(\d+):(\d+)/.exec(named) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  return offsetInZone(zone, at);
 }
 
 export function createStandInClock(options: ClockOptions = {}, changed = () => {}): StandInClock {

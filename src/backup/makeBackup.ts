@@ -6,7 +6,7 @@ import { writeInstallFact } from '@/db/settings';
 import type { ServiceContext } from '@/serviceContext';
 import { TYPICAL_EXTRA_BYTES } from '@/storage/usageService';
 import type { MadeBackup } from '@/types/backup';
-import { toWallClock } from '@/utils/time';
+import { dateOf, toWallClock } from '@/utils/time';
 
 import { RECORDS } from './format';
 import {
@@ -40,7 +40,7 @@ export async function makeBackup(
   await requireRoom(files, bytes + recordBytes + (withCovers ? coverBytes : 0));
 
   const madeAt = clock.now();
-  const date = toWallClock(madeAt, clock.utcOffsetMin(madeAt)).slice(0, 10);
+  const date = dateOf(toWallClock(madeAt, clock.utcOffsetMin(madeAt)));
   const name = `Pinfeather ${date}.pinfeather`;
   const path = `${BACKUP_FOLDER}/${name}`;
   const recordsPath = `${WORK_FOLDER}/${random.uuid()}.db`;

@@ -1,4 +1,5 @@
 import type { FilesPort } from '@/ports/files';
+import { sumOf } from '@/utils/numbers';
 
 import { FIRST_LINE, FORMAT, HEAD_BYTES, indexSchema, readHead, SIGNATURE } from './format';
 import { refuse } from './setback';
@@ -55,7 +56,7 @@ export async function readArchive(
     await files.write(scratch, body);
     if ((await files.md5(scratch)) !== head.md5) refuse('damaged');
     const index = parseIndex(body.subarray(0, head.indexBytes));
-    const listed = index.pieces.reduce((sum, [, , length]) => sum + length, 0);
+    const listed = sumOf(index.pieces, ([, , length]) => length);
     if (index.number !== number || listed !== head.dataBytes) refuse('damaged');
 
     let start = head.indexBytes;

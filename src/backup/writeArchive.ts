@@ -1,4 +1,5 @@
 import type { FilesPort } from '@/ports/files';
+import { concatBytes } from '@/utils/bytes';
 
 import { BLOCK_BYTES, FIRST_LINE, MOST_PIECES, writeHead, type BlockIndex } from './format';
 import { requireRoom } from './setback';
@@ -13,9 +14,7 @@ export async function startArchive(files: FilesPort, path: string, scratch: stri
   async function flush(last: boolean): Promise<void> {
     const index: BlockIndex = { number, last, pieces: pieces.splice(0) };
     const text = new TextEncoder().encode(JSON.stringify(index));
-    const body = new Uint8Array(text.length + filled);
-    body.set(text);
-    body.set(data.subarray(0, filled), text.length);
+    const body = concatBytes([text, data.subarray(0, filled)]);
     // The size of the whole was only estimated, and photos may be arriving.
     await requireRoom(files, body.length);
     await files.write(scratch, body);

@@ -1,6 +1,7 @@
 import { and, between, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import { assignBursts, BURST_GAP_MS } from '@/rules/bursts';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { captureOrder } from './photos';
@@ -8,8 +9,8 @@ import { amongListed, built } from './queryTools';
 import { detections } from './schema/detections';
 import { photos } from './schema/photos';
 
-/** Capture times within a trip, both ends included. */
-export type TripSpan = { tripId: string; from: number; to: number };
+/** Capture times within a trip. */
+export type TripSpan = Span & { tripId: string };
 
 /** The dated frames of a span, with the rest of every burst that reaches into it. */
 const framesQuery = built((db) => {

@@ -1,10 +1,10 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 
 import type { TripTallies } from '@/rules/coach';
 import type { SoftCause } from '@/types/detection';
 
 import type { Db } from './database';
-import { birdOfPhoto, isLostKeeper, isMainBird } from './photoFilter';
+import { isLostKeeper, mainBirdOfPhoto } from './photoFilter';
 import { built } from './queryTools';
 import { detections } from './schema/detections';
 import { photos } from './schema/photos';
@@ -30,7 +30,7 @@ const talliesQuery = built((db) => {
   return db
     .select({ ...alike, frames: count() })
     .from(photos)
-    .leftJoin(detections, and(birdOfPhoto, isMainBird))
+    .leftJoin(detections, mainBirdOfPhoto)
     .where(eq(photos.tripId, sql.placeholder('tripId')))
     .groupBy(...Object.values(alike))
     .prepare();

@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm';
 
 import { MIN_CONFIDENCE } from '@/rules/score';
-import type { ChecklistDay, DaySighting, Period, SidecarPhoto } from '@/types/exports';
+import type { ChecklistDay, DaySighting, SidecarPhoto } from '@/types/exports';
 import { ANY_BIRD_ID } from '@/types/taxon';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { jsonObject, readJson } from './jsonRows';
+import { isWaiting } from './photos';
 import { photos } from './schema/photos';
 
 type PhotoDay = Omit<ChecklistDay, 'placeName' | 'sightings'>;
@@ -85,7 +87,7 @@ export function listDaySightings(db: Db, tripId: string): Promise<DatedSighting[
 }
 
 /** From the trip's first capture to its last. */
-export async function findShootingPeriod(db: Db, tripId: string): Promise<Period | null> {
+export async function findShootingPeriod(db: Db, tripId: string): Promise<Span | null> {
   const [from, to] = await db.get<[number | null, number]>(sql`select
     (select min(takenAt) from photos where tripId = ${tripId}),
     (select max(takenAt) from photos where tripId = ${tripId})`);
@@ -93,7 +95,5 @@ export async function findShootingPeriod(db: Db, tripId: string): Promise<Period
 }
 
 export async function countUnanalysed(db: Db, tripId: string): Promise<number> {
-  const [count] = await db.get<[number]>(sql`select count(*) from photos
-    where tripId = ${tripId} and analysisState in ('pending', 'analyzing')`);
-  return count;
+  return db.$count(photos, sql`tripId = ${tripId} and ${isWaiting}`);
 }

@@ -4,6 +4,7 @@ import type { FeedFrame } from '@/rules/feed';
 
 import type { Db } from './database';
 import { firstOfSighting, shownFirstColumns } from './firsts';
+import { mainBirdOfPhoto } from './photoFilter';
 import { amongListed, built } from './queryTools';
 import { detections } from './schema/detections';
 import { tripFirsts } from './schema/firsts';
@@ -12,8 +13,6 @@ import { sightings } from './schema/sightings';
 import { taxa } from './schema/taxa';
 
 export const latestFirst = [desc(photos.arrivedAt), desc(sql`${photos}.rowid`)];
-
-export const mainBirdOfPhoto = and(eq(detections.photoId, photos.id), eq(detections.position, 0));
 
 /** One JSON text, because the feed is read at every arrival and mapping rows is slow with no JIT. */
 const framesQuery = built((db) =>

@@ -2,6 +2,7 @@ import { and, eq, gt, isNotNull, lt, notInArray, sql } from 'drizzle-orm';
 
 import type { CaptureTime, Stamp } from '@/rules/captureTime';
 import type { Correction } from '@/types/cameraClock';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { jsonObject, readJson } from './jsonRows';
@@ -9,7 +10,6 @@ import { among, built } from './queryTools';
 import { filings, importTrips } from './schema/filing';
 import { photos } from './schema/photos';
 import { trips } from './schema/trips';
-import type { Span } from './trips';
 
 export type FiledPhoto = Stamp & {
   id: string;

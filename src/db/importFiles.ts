@@ -1,6 +1,7 @@
 import { and, eq, isNull, max, sql } from 'drizzle-orm';
 
 import type { FileError, FileOutcome } from '@/types/import';
+import { chunksOf } from '@/utils/collections';
 import { spreadIndexes } from '@/utils/spread';
 
 import type { Db } from './database';
@@ -29,8 +30,8 @@ const thatFile = and(ofJob, eq(importFiles.position, given('position')));
 const insertQuery = built((db) => db.insert(importFiles).select(listedRows(importFiles)).prepare());
 
 export async function insertImportFiles(tx: Db, files: ImportFile[]): Promise<void> {
-  for (let from = 0; from < files.length; from += ROWS_AT_A_TIME) {
-    await insertQuery(tx).run({ rows: JSON.stringify(files.slice(from, from + ROWS_AT_A_TIME)) });
+  for (const batch of chunksOf(files, ROWS_AT_A_TIME)) {
+    await insertQuery(tx).run({ rows: JSON.stringify(batch) });
   }
 }
 

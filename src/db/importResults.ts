@@ -1,16 +1,18 @@
-import { and, count, countDistinct, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, countDistinct, eq, sql } from 'drizzle-orm';
 
 import type { FileError, FileFailure, FileOutcome, ImportJob, ImportResult } from '@/types/import';
+import type { Paging } from '@/types/paging';
 
 import type { Db } from './database';
 import { readJson } from './jsonRows';
+import { isWaiting } from './photos';
+import { findsAny } from './queryTools';
 import { importFiles } from './schema/imports';
 import { photos } from './schema/photos';
 import { trips } from './schema/trips';
-import type { Paging } from './tripSummaries';
 
 const itsPhoto = eq(photos.id, importFiles.photoId);
-const isWaiting = inArray(photos.analysisState, ['pending', 'analyzing']);
+
 /** Some damage shows only when the picture is decoded, after the file has come in. */
 const finalOutcome = sql<FileOutcome>`iif(outcome = 'added' and analysisState = 'failed', 'failed', outcome)`;
 
@@ -66,10 +68,11 @@ export async function listFailures(db: Db, jobId: string, page: Paging): Promise
 
 /** Starts from the analysis queue, so asking after every photo stays cheap. */
 export async function hasWaitingPhotos(db: Db, importId: string): Promise<boolean> {
-  const [found] = await db.get<[number]>(sql`select exists (
-    select 1 from photos cross join filings on photoId = photos.id
-    where ${isWaiting} and importId = ${importId})`);
-  return found === 1;
+  return findsAny(
+    db,
+    sql`select 1 from photos cross join filings on photoId = photos.id
+    where ${isWaiting} and importId = ${importId}`,
+  );
 }
 
 export async function listAnalysedIds(db: Db, jobId: string): Promise<string[]> {

@@ -1,13 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Stretch } from '@/rules/filing';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { among, built } from './queryTools';
 import { importTrips } from './schema/filing';
 import { photos } from './schema/photos';
 import { trips } from './schema/trips';
-import { touchesSpan, type Span } from './trips';
+import { touchesSpan } from './trips';
 
 export type ImportTrip = Stretch & { id: string };
 

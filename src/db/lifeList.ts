@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { LifeState } from '@/types/firsts';
 import type { GroupBirds } from '@/types/journal';
 import type { LifeCounts, LifeRow, PendingLifer, SpeciesRecord } from '@/types/lifeList';
+import type { Paging } from '@/types/paging';
 
 import { bestFirst } from './appearances';
 import type { Db } from './database';
@@ -12,7 +13,6 @@ import { coverDetectionId, isSureLifer, liferDetectionId } from './lifeEntries';
 import { lifeEntries } from './schema/firsts';
 import { taxa } from './schema/taxa';
 import { afterLump, isSeenBefore } from './seenBefore';
-import type { Paging } from './tripSummaries';
 
 const entries = sql`lifeEntries
   cross join taxa on taxa.id = lifeEntries.taxonId

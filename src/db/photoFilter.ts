@@ -5,14 +5,15 @@ import type { Birdless, PhotoFilter } from '@/types/photoFilter';
 
 import type { Db } from './database';
 import { readJson } from './jsonRows';
-import { captureOrder } from './photos';
+import { captureOrder, isWaiting } from './photos';
 import { detections } from './schema/detections';
 import { tripFirsts } from './schema/firsts';
 import { photos } from './schema/photos';
 import { trips } from './schema/trips';
 
 export const birdOfPhoto = eq(detections.photoId, photos.id);
-export const isMainBird = eq(detections.position, 0);
+const isMainBird = eq(detections.position, 0);
+export const mainBirdOfPhoto = and(birdOfPhoto, isMainBird);
 
 export const isRealTrip = (tripId: SQLWrapper) =>
   sql`${tripId} not in (select ${trips.id} from ${trips} where ${trips.isDemo})`;
@@ -30,7 +31,7 @@ export const firstOfBird = sql`(
 export const birdlessKind = sql<Birdless | null>`case
   when exists (select 1 from ${detections} where ${birdOfPhoto}) then null
   when ${photos.analysisState} = 'done' then 'noBird'
-  when ${photos.analysisState} in ('pending', 'analyzing') then 'waiting'
+  when ${isWaiting} then 'waiting'
   else ${photos.analysisState} end`;
 
 /** What a filter asks of a bird, or undefined when any photo will do. */

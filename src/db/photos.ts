@@ -10,6 +10,8 @@ export type NewPhoto = typeof photos.$inferInsert;
 /** Equal times sort by file number. */
 export const captureOrder = [photos.takenAt, photos.stem, photos.id] as const;
 
+export const isWaiting = sql`${photos.analysisState} in ('pending', 'analyzing')`;
+
 const photoQuery = built((db) =>
   db
     .select()

@@ -1,7 +1,8 @@
 import { and, countDistinct, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
-import { latestFirst, mainBirdOfPhoto } from './feed';
+import { latestFirst } from './feed';
+import { mainBirdOfPhoto } from './photoFilter';
 import { among, built } from './queryTools';
 import { detections } from './schema/detections';
 import { lifeEntries } from './schema/firsts';

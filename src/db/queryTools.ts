@@ -7,6 +7,11 @@ export function among(column: SQLWrapper, values: readonly (string | number)[]):
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+export async function findsAny(db: Db, query: SQL): Promise<boolean> {
+  const [found] = await db.get<[number]>(sql`select exists (${query})`);
+  return found === 1;
+}
+
 /** Builds a query once for each connection. Building costs more than running where there is no JIT. */
 export function built<Query>(build: (db: Db) => Query): (db: Db) => Query {
   const queries = new WeakMap<Db, Query>();

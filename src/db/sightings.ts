@@ -7,8 +7,6 @@ import type { Db } from './database';
 import { built } from './queryTools';
 import { sightings } from './schema/sightings';
 
-export type Sighting = typeof sightings.$inferSelect;
-
 /** The JSON list of `SightingKey`s in the placeholder `keys`, as a table. */
 export const listedKeys = sql`
   select value ->> 'tripId' as tripId, value ->> 'taxonId' as taxonId

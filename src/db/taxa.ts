@@ -4,7 +4,8 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { Lineage, Taxon, TaxonName } from '@/types/taxon';
 
 import type { Db } from './database';
-import { among, built } from './queryTools';
+import { readJson } from './jsonRows';
+import { among, amongListed, built } from './queryTools';
 import { taxa } from './schema/taxa';
 
 /** Selects a `TaxonName`. */
@@ -30,7 +31,7 @@ const taxaById = built((db) =>
   db
     .select(taxonColumns)
     .from(taxa)
-    .where(sql`${taxa.id} in (select value from json_each(${sql.placeholder('ids')}))`)
+    .where(amongListed(taxa.id, 'ids'))
     .orderBy(taxa.sequence)
     .prepare(),
 );
@@ -60,7 +61,5 @@ export async function listLineages(db: Db): Promise<Lineage[]> {
     .innerJoin(genus, eq(genus.id, taxa.parentId))
     .where(and(eq(taxa.rank, 'species'), eq(taxa.extinct, false)))
     .orderBy(desc(taxa.retired), taxa.sequence);
-  // One JSON text, because mapping 11,000 rows one by one is slow where there is no JIT.
-  const [json] = await db.get<[string]>(sql`select json_group_array(json(lineage)) from ${living}`);
-  return JSON.parse(json);
+  return readJson(db, sql`select json_group_array(json(lineage)) from ${living}`);
 }

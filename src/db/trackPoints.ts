@@ -3,13 +3,13 @@ import { and, between, desc, eq, isNull, sql, type SQL, type SQLWrapper } from '
 import { TRACK_REACH_MS } from '@/rules/track';
 import type { Position } from '@/types/geometry';
 import type { TrackPoint } from '@/types/track';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { jsonObject, readJson } from './jsonRows';
 import { among, built, listedRows } from './queryTools';
 import { photos } from './schema/photos';
 import { trackPoints } from './schema/trips';
-import type { Span } from './trips';
 
 const { t, lat, lon, accuracyM } = trackPoints;
 

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
+import { findsAny } from './queryTools';
 import { importTrips } from './schema/filing';
 import { importJobs } from './schema/imports';
 import { photos } from './schema/photos';
@@ -29,11 +30,10 @@ export async function fixWindow(tx: Db, tripId: string): Promise<void> {
 export async function havePhotosWithin(db: Db, earlierId: string, laterId: string, ms: number) {
   const near = (tripId: string, edge: 'min' | 'max', otherId: string) => {
     const at = sql`(select ${sql.raw(edge)}(takenAt) from photos where tripId = ${otherId})`;
-    return sql`exists (
-      select 1 from photos where tripId = ${tripId} and takenAt between ${at} - ${ms} and ${at} + ${ms})`;
+    return sql`select 1 from photos where tripId = ${tripId} and takenAt between ${at} - ${ms} and ${at} + ${ms}`;
   };
-  const [close] = await db.get<[number]>(
-    sql`select ${near(laterId, 'max', earlierId)} or ${near(earlierId, 'min', laterId)}`,
+  return findsAny(
+    db,
+    sql`${near(laterId, 'max', earlierId)} union all ${near(earlierId, 'min', laterId)}`,
   );
-  return close === 1;
 }

@@ -1,6 +1,7 @@
 import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { TripFigures, TripSummary } from '@/types/journal';
+import type { Paging } from '@/types/paging';
 
 import type { Db } from './database';
 import { frameOfBird, frameOfPhoto } from './frames';
@@ -48,8 +49,6 @@ const pageQuery = built((db) =>
     .offset(sql.placeholder('offset'))
     .prepare(),
 );
-
-export type Paging = { offset: number; limit: number };
 
 /** Newest first. */
 export async function listTripSummaries(db: Db, page: Paging): Promise<TripSummary[]> {

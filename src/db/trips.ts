@@ -1,6 +1,7 @@
 import { and, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { Trip } from '@/types/trip';
+import type { Span } from '@/utils/time';
 
 import type { Db } from './database';
 import { built } from './queryTools';
@@ -24,17 +25,11 @@ export async function listTrips(db: Db): Promise<Trip[]> {
     .orderBy(trips.startedAt, sql`rowid`);
 }
 
-export type Span = { from: number; to: number };
-
 /** The trip's window reaches into the span in the placeholders `from` and `to`. */
 export const touchesSpan = and(
   lte(trips.startedAt, sql.placeholder('to')),
   or(isNull(trips.endedAt), gte(trips.endedAt, sql.placeholder('from'))),
 );
-
-export function widened({ from, to }: Span, byMs: number): Span {
-  return { from: from - byMs, to: to + byMs };
-}
 
 const touchingQuery = built((db) => {
   const madeByImport = sql`exists (

@@ -4,6 +4,7 @@ import { listFilteredIds } from '@/db/photoFilter';
 import { findTaxa } from '@/db/taxa';
 import type { SidecarNaming, SidecarPhoto } from '@/types/exports';
 import type { Taxon } from '@/types/taxon';
+import { chunksOf } from '@/utils/collections';
 import { createBreather } from '@/utils/pause';
 
 import { nameSidecars, sidecarFolders, type Named } from './sidecarFolders';
@@ -31,9 +32,9 @@ export async function tripSidecars(db: Db, tripId: string, naming: SidecarNaming
   const textOf = createTexts();
   const ids = await listFilteredIds(db, { tripId });
   const named: (Named & { text: string })[] = [];
-  for (let from = 0; from < ids.length; from += PHOTOS_PER_QUERY) {
+  for (const batch of chunksOf(ids, PHOTOS_PER_QUERY)) {
     await breathe();
-    const photos = await listSidecarPhotos(db, ids.slice(from, from + PHOTOS_PER_QUERY));
+    const photos = await listSidecarPhotos(db, batch);
     const taxa = await findTaxa(db, [...new Set(photos.flatMap((photo) => photo.taxonIds))]);
     for (const photo of photos) {
       named.push({ ...nameSidecars(photo, naming), text: textOf(photo, taxa) });

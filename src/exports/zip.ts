@@ -1,6 +1,7 @@
 import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { FilesPort } from '@/ports/files';
+import { concatBytes } from '@/utils/bytes';
 import { createBreather } from '@/utils/pause';
 
 const WRITE_BYTES = 256 * 1024;
@@ -13,16 +14,6 @@ export type Packed = Pick<ZipInputFile, 'size' | 'crc' | 'compression'> & {
 /** Await each call before the next. A name has `/` between its folders. */
 export type AddEntry = (name: string, content: Packed) => Promise<void>;
 
-function concat(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
-}
-
 export function packText(text: string): Packed {
   const chunks: Uint8Array[] = [];
   // By default each stream would take a table of 2 MB.
@@ -33,7 +24,7 @@ export function packText(text: string): Packed {
   };
   stream.push(strToU8(text), true);
   const { size, crc, compression } = stream;
-  return { size, crc, compression, bytes: concat(chunks) };
+  return { size, crc, compression, bytes: concatBytes(chunks) };
 }
 
 /**
@@ -57,7 +48,7 @@ export async function writeZip(
 
   async function flush(): Promise<void> {
     unwrittenBytes = 0;
-    await files.append(path, concat(unwritten.splice(0)));
+    await files.append(path, concatBytes(unwritten.splice(0)));
   }
 
   const add: AddEntry = async (filename, { size, crc, compression, bytes }) => {

@@ -1,7 +1,6 @@
 import { listImportFiles, relocateImportFiles } from '@/db/importFiles';
 import { changeJob, findJob, listUnseenJobs, noteCopies } from '@/db/importJobs';
 import { findImportResult, listFailures } from '@/db/importResults';
-import type { Paging } from '@/db/tripSummaries';
 import type { Intake } from '@/photos/intake';
 import type { Announcer } from '@/pocket/announcer';
 import type { Picked } from '@/ports/device';
@@ -11,6 +10,7 @@ import { daySpan, type Day } from '@/rules/daySpan';
 import type { ServiceContext } from '@/serviceContext';
 import type { Filing } from '@/trips/filing';
 import type { ImportOptions, ImportResult } from '@/types/import';
+import type { Paging } from '@/types/paging';
 
 import { createClosingLines } from './closingLines';
 import { copiesAmong, createDrafts } from './drafts';

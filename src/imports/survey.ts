@@ -8,6 +8,7 @@ import type { ServiceContext } from '@/serviceContext';
 import type { Filing } from '@/trips/filing';
 import type { CardFile, ImportScan } from '@/types/import';
 import type { Trip } from '@/types/trip';
+import { sumOf } from '@/utils/numbers';
 import { spreadIndexes } from '@/utils/spread';
 
 type Outlook = Pick<ImportScan, 'pairs' | 'pairedWith' | 'joins' | 'startsTrips'>;
@@ -22,8 +23,7 @@ async function inspectSome(files: FilesPort, all: CardFile[]): Promise<Inspected
 }
 
 function previewShareOf(raws: Inspected[]): number {
-  const shares = raws.map(({ facts, size }) => (facts?.preview?.length ?? 0) / size);
-  return shares.reduce((total, share) => total + share / shares.length, 0);
+  return sumOf(raws, ({ facts, size }) => (facts?.preview?.length ?? 0) / size / raws.length);
 }
 
 /** What can be said of the files before they are imported. */

@@ -4,13 +4,14 @@ import { listFrames, listTopFrames, type TopFramesQuery } from '@/db/frames';
 import { listFilteredIds } from '@/db/photoFilter';
 import { findTaxa } from '@/db/taxa';
 import { findGroupBirds, listBirdlessGroups, listTaxonGroups } from '@/db/tripGroups';
-import { findTripSummary, listTripSummaries, type Paging } from '@/db/tripSummaries';
+import { findTripSummary, listTripSummaries } from '@/db/tripSummaries';
 import { coach } from '@/rules/coach';
 import { lifersFirst } from '@/rules/speciesOrder';
 import type { ServiceContext } from '@/serviceContext';
 import type { Coaching } from '@/types/coach';
 import type { SightingKey } from '@/types/firsts';
 import type { BirdlessGroup, TripSpecies } from '@/types/journal';
+import type { Paging } from '@/types/paging';
 import { BIRDLESS_KINDS, type PhotoFilter } from '@/types/photoFilter';
 
 /** What the Journal and a trip's tabs read. It writes nothing. */

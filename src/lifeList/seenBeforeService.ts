@@ -5,6 +5,7 @@ import type { Picked } from '@/ports/device';
 import { reportOn, speciesNames, type MatchedBird } from '@/rules/listedNames';
 import type { ServiceContext } from '@/serviceContext';
 import type { ListedBird, ListImport } from '@/types/seenBefore';
+import { chunksOf } from '@/utils/collections';
 import { createBreather } from '@/utils/pause';
 
 import { parseEbirdList } from './ebirdCsv';
@@ -17,10 +18,8 @@ const NAMES_AT_A_TIME = 500;
 async function matchBirds(db: Db, birds: ListedBird[]): Promise<MatchedBird[]> {
   const breathe = createBreather();
   const matched: MatchedBird[] = [];
-  for (let from = 0; from < birds.length; from += NAMES_AT_A_TIME) {
-    const batch = birds
-      .slice(from, from + NAMES_AT_A_TIME)
-      .map((bird) => ({ bird, ...speciesNames(bird) }));
+  for (const listed of chunksOf(birds, NAMES_AT_A_TIME)) {
+    const batch = listed.map((bird) => ({ bird, ...speciesNames(bird) }));
     const scientific = batch.flatMap((one) => one.scientificName || []);
     const byScientific = await matchScientificNames(db, scientific);
     await breathe();

@@ -1,10 +1,11 @@
 import type { Db } from '@/db/database';
 import { insertTrackPoints, locateUnplaced } from '@/db/trackPoints';
-import { findTrip, widened } from '@/db/trips';
+import { findTrip } from '@/db/trips';
 import { TRACK_REACH_MS } from '@/rules/track';
 import type { ServiceContext } from '@/serviceContext';
 import type { TrackPoint } from '@/types/track';
 import { groupBy } from '@/utils/collections';
+import { widened } from '@/utils/time';
 import { createWorker } from '@/utils/worker';
 
 type Entry = { tripId: string; point: TrackPoint; afterGap: boolean };

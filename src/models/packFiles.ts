@@ -1,4 +1,5 @@
 import type { FilesPort } from '@/ports/files';
+import { sumOf } from '@/utils/numbers';
 import { createBreather } from '@/utils/pause';
 
 import { isIntact, sizeOf } from './fileChecks';
@@ -9,7 +10,7 @@ import type { Progress } from './modelStatus';
 /** Parts are joined through memory this much at a time. */
 const SLICE_BYTES = 4 << 20;
 
-export const totalBytes = (blobs: PackBlob[]) => blobs.reduce((sum, { bytes }) => sum + bytes, 0);
+export const totalBytes = (blobs: PackBlob[]) => sumOf(blobs, ({ bytes }) => bytes);
 
 // No name in a manifest starts with a dot, so these folders clash with no file.
 const incomingFolder = (pack: InstalledPack) => `${pack.folder}/.incoming`;

@@ -1,4 +1,5 @@
 import type { ClockPort } from '@/ports/phone';
+import { clamp } from '@/utils/numbers';
 import { SECOND } from '@/utils/time';
 
 /** Timers stand still while the phone sleeps, so a long wait keeps looking at the clock. */
@@ -8,7 +9,7 @@ export const phoneClock: ClockPort = {
   now: () => Date.now(),
   utcOffsetMin: (at) => 0 - new Date(at).getTimezoneOffset(),
   alarm(at, callback) {
-    const wait = () => setTimeout(look, Math.min(Math.max(at - Date.now(), 0), LONGEST_WAIT_MS));
+    const wait = () => setTimeout(look, clamp(at - Date.now(), 0, LONGEST_WAIT_MS));
     let timer = wait();
     function look(): void {
       if (Date.now() >= at) callback();

@@ -1,4 +1,5 @@
 import type { Box, Point, Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 /** Absorbs binary rounding, so that a point on an edge is inside. */
 const EDGE = 1e-9;
@@ -30,6 +31,6 @@ export function pixelSquareAround(box: Box, { width, height }: Size): Box {
   const side = Math.min(wanted, width, height);
   const centre = centreOf(box);
   const start = (middle: number, extent: number) =>
-    Math.min(extent - side, Math.max(0, Math.round(middle * extent - side / 2)));
+    clamp(Math.round(middle * extent - side / 2), 0, extent - side);
   return { x: start(centre.x, width), y: start(centre.y, height), w: side, h: side };
 }

@@ -1,6 +1,6 @@
 import type { BodyRange, Correction } from '@/types/cameraClock';
 import { leastBy, splitAtGaps } from '@/utils/collections';
-import { fromWallClock, MINUTE, SECOND, toWallClock } from '@/utils/time';
+import { dateOf, fromWallClock, MINUTE, SECOND, toWallClock } from '@/utils/time';
 
 import type { Stamp } from './captureTime';
 
@@ -87,8 +87,6 @@ export function corrected(stamp: Stamp, corrections: Correction[]): Stamp {
   const at = fromWallClock(stamp.cameraTime, stamp.utcOffsetMin ?? 0) + shiftMs;
   return { ...stamp, utcOffsetMin, cameraTime: toWallClock(at, utcOffsetMin ?? 0) };
 }
-
-export const dateOf = (wallClock: string) => wallClock.slice(0, 10);
 
 /** From the start of one reading's day to the end of another's. */
 export function wholeDays(

@@ -1,6 +1,7 @@
 import type { Coaching, FrameTally, Lesson, LossCause, SpeciesSpeeds } from '@/types/coach';
 import type { Taxon } from '@/types/taxon';
 import { groupBy } from '@/utils/collections';
+import { sumOf } from '@/utils/numbers';
 
 import { neededShutter } from './softCause';
 import { countFrames, medianSpeed, speedChart } from './speedChart';
@@ -47,7 +48,7 @@ function speedsOf(taxon: Taxon, subjects: Subject[]): SpeciesSpeeds {
 }
 
 const softWhenSlower = ({ poses }: SpeciesSpeeds) =>
-  poses.reduce((sum, pose) => sum + (pose.chart?.slower.soft ?? 0), 0);
+  sumOf(poses, (pose) => pose.chart?.slower.soft ?? 0);
 
 export type TripTallies = {
   tallies: FrameTally[];

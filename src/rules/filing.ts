@@ -1,6 +1,6 @@
 import type { Trip } from '@/types/trip';
 import { leastBy } from '@/utils/collections';
-import { HOUR, MINUTE } from '@/utils/time';
+import { HOUR, MINUTE, type Span } from '@/utils/time';
 
 import { timeInTrip, type Moment } from './captureTime';
 
@@ -31,7 +31,7 @@ export function tripByDate(trips: Trip[], moment: Moment, now: number): Trip | n
 }
 
 /** Imported photos with no long gap between them. Until a file gives a zone, it is the phone's. */
-export type Stretch = { from: number; to: number; utcOffsetMin: number; zoneKnown: boolean };
+export type Stretch = Span & { utcOffsetMin: number; zoneKnown: boolean };
 
 export function stretchOf(first: Moment, last: Moment = first): Stretch {
   const { takenAt, utcOffsetMin, lacks } = first;

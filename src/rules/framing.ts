@@ -1,4 +1,5 @@
 import type { Box, Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 import { centreOf, expand, pixelSquareAround } from './boxes';
 
@@ -8,7 +9,12 @@ const MIDDLE = { x: 0.5, y: 0.5, w: 0, h: 0 };
 /** Along one side: a span of `length`, as near the bird's middle as the picture's edges allow. */
 function startOf(length: number, middle: number): number {
   if (length >= 1) return (1 - length) / 2;
-  return Math.min(1 - length, Math.max(0, middle - length / 2));
+  return clamp(middle - length / 2, 0, 1 - length);
+}
+
+export function windowAround(box: Box, w: number, h: number): Box {
+  const middle = centreOf(box);
+  return { x: startOf(w, middle.x), y: startOf(h, middle.y), w, h };
 }
 
 function windowOn(box: Box, picture: Size, aspect: number): Box {
@@ -21,9 +27,7 @@ function windowOn(box: Box, picture: Size, aspect: number): Box {
   // Breathing room alone is not worth a sliver of backdrop.
   const fits = Math.max(box.w, box.h * widthAtFullHeight) <= filling;
   const width = fits ? filling : Math.max(right - left, (bottom - top) * widthAtFullHeight);
-  const height = width / widthAtFullHeight;
-  const middle = centreOf(box);
-  return { x: startOf(width, middle.x), y: startOf(height, middle.y), w: width, h: height };
+  return windowAround(box, width, width / widthAtFullHeight);
 }
 
 function enclosing(boxes: Box[]): Box {
@@ -57,7 +61,7 @@ export function squareOnBird(bird: Box, head: Box | null, picture: Size): Box {
   if (!head) return square;
   const kept = pixelSquareAround(expand(head, BREATHING_ROOM), picture);
   const slide = (start: number, keptStart: number) =>
-    Math.min(keptStart, Math.max(start, keptStart + kept.w - square.w));
+    clamp(start, keptStart + kept.w - square.w, keptStart);
   const isCut = Math.max(bird.w * picture.width, bird.h * picture.height) > square.w + 1;
   return isCut ? { ...square, x: slide(square.x, kept.x), y: slide(square.y, kept.y) } : square;
 }

@@ -1,6 +1,5 @@
-import type { Period } from '@/types/exports';
 import type { TrackPoint } from '@/types/track';
-import { MINUTE, SECOND } from '@/utils/time';
+import { MINUTE, SECOND, type Span } from '@/utils/time';
 
 import { routeOf, TRACK_REACH_MS } from './track';
 
@@ -11,7 +10,7 @@ const secondBefore = (at: number) => Math.floor(at / SECOND) * SECOND;
 const secondAfter = (at: number) => Math.ceil(at / SECOND) * SECOND;
 
 /** Many programs tag nothing outside the track, so its ends wait for photos that are within reach. */
-function stretchedOver(points: TrackPoint[], { from, to }: Period): TrackPoint[] {
+function stretchedOver(points: TrackPoint[], { from, to }: Span): TrackPoint[] {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return [];
   const inReach = (ms: number) => ms > 0 && ms <= TRACK_REACH_MS;
@@ -29,13 +28,13 @@ function withShortSteps(segment: TrackPoint[]): TrackPoint[] {
 }
 
 /** When the last photo was taken, if the route can place it and goes on afterwards. */
-export function earlyStop(route: Period, shooting: Period | null): number | null {
+export function earlyStop(route: Span, shooting: Span | null): number | null {
   if (!shooting || shooting.to < route.from - TRACK_REACH_MS) return null;
   const stop = Math.max(shooting.to, route.from);
   return stop < route.to ? stop : null;
 }
 
-export function periodOf(route: TrackPoint[][]): Period | null {
+export function periodOf(route: TrackPoint[][]): Span | null {
   const [first, last] = [route[0]?.[0], route.at(-1)?.at(-1)];
   return first && last ? { from: first.t, to: last.t } : null;
 }
@@ -43,7 +42,7 @@ export function periodOf(route: TrackPoint[][]): Period | null {
 /** The route as geotagging needs it: in whole seconds, rising, and with no long step. */
 export function geotagTrack(
   route: TrackPoint[][],
-  shooting: Period | null,
+  shooting: Span | null,
   stopAtLastPhoto: boolean,
 ): TrackPoint[][] {
   const period = periodOf(route);

@@ -1,4 +1,5 @@
 import type { CardFile, ImportEstimate, ImportOptions } from '@/types/import';
+import { sumOf } from '@/utils/numbers';
 
 import { isRaw, nameAndSize, queueShots } from './cardFiles';
 import { MAX_FILE_BYTES, RESERVED_BYTES, roomFor } from './storage';
@@ -10,8 +11,6 @@ export type Inventory = {
   /** The part of a RAW that its embedded JPEG takes. */
   previewShare: number;
 };
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 export function estimateImport(
   { shots, known, previewShare }: Inventory,
@@ -30,14 +29,15 @@ export function estimateImport(
   const chosen = shots.map((shot) => queueShots([shot], pairs).filter((file) => !file.spare));
   const files = chosen.flat();
   const sizes = chosen.flatMap((shot) => shot.map(storedBytes));
+  const bytes = sumOf(sizes, (size) => size);
   // A picker's copies are removed one by one, so together they need room for only the largest.
-  const freed = sum(files.filter((file) => file.temporary).map((file) => file.size));
-  const peak = sizes.reduce((most, size) => Math.max(most, size), sum(sizes) - freed);
+  const freed = sumOf(files, (file) => (file.temporary ? file.size : 0));
+  const peak = sizes.reduce((most, size) => Math.max(most, size), bytes - freed);
   return {
     files: files.length,
     raws: files.filter(isRaw).length,
     known: files.filter(isKnown).length,
-    bytes: sum(sizes),
+    bytes,
     shortBytes: peak > roomFor(freeBytes) ? peak + RESERVED_BYTES - freeBytes : 0,
   };
 }

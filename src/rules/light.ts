@@ -2,6 +2,7 @@ import { getPosition, getTimes } from 'suncalc';
 
 import type { Position } from '@/types/geometry';
 import type { Light, LightPhase, SunDay, SunEvent } from '@/types/light';
+import { clamp } from '@/utils/numbers';
 import { DAY, MINUTE } from '@/utils/time';
 
 /** The light is golden from sunrise until the sun stands this many degrees high. */
@@ -53,7 +54,7 @@ function dayAhead(now: number, site: Position, utcOffsetMin: number): SunDay {
 }
 
 export function lightAt(at: number, { lat, lon }: Position, utcOffsetMin: number): Light {
-  const site = { lat: Math.max(-HIGHEST_LATITUDE, Math.min(HIGHEST_LATITUDE, lat)), lon };
+  const site = { lat: clamp(lat, -HIGHEST_LATITUDE, HIGHEST_LATITUDE), lon };
   const altitudeAt = (time: number) => getPosition(new Date(time), site.lat, lon).altitude;
   const midnight = timesOn(at, site).solarNoon.getTime() - DAY / 2;
   const next = nextEvent(at, site);

@@ -1,5 +1,6 @@
 import { ATLAS_LEVELS, tileKey } from '@/types/atlas';
 import type { Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 import {
   metresPerPoint,
@@ -44,7 +45,7 @@ export function tilesIn(view: Viewpoint, size: Size) {
  * to a grid: a walk along a beach must not be drawn in the sea.
  */
 export function shoreStrength(zoom: number): number {
-  return Math.min(1, Math.max(0, (SHORES_FADE.to - zoom) / (SHORES_FADE.to - SHORES_FADE.from)));
+  return clamp((SHORES_FADE.to - zoom) / (SHORES_FADE.to - SHORES_FADE.from), 0, 1);
 }
 
 /** The largest 1, 2 or 5 times a power of ten that is no more than `limit`. */

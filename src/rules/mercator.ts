@@ -1,4 +1,5 @@
 import type { Point, Position, Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 /** A look at the world, whose square runs 0–1 from the north-west corner. `x` may run on past it. */
 export type Viewpoint = Point & { zoom: number };
@@ -22,7 +23,7 @@ export function worldPoints(zoom: number): number {
 }
 
 export function project({ lat, lon }: Position): Point {
-  const north = Math.max(-FURTHEST_LAT, Math.min(FURTHEST_LAT, lat)) * RADIAN;
+  const north = clamp(lat, -FURTHEST_LAT, FURTHEST_LAT) * RADIAN;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(north)) / (2 * Math.PI) };
 }
 
@@ -58,9 +59,9 @@ export function widestZoom(size: Size): number {
 
 export function limitView({ x, y, zoom }: Viewpoint, size: Size): Viewpoint {
   'worklet';
-  const allowed = Math.min(CLOSEST_ZOOM, Math.max(widestZoom(size), zoom));
+  const allowed = clamp(zoom, widestZoom(size), CLOSEST_ZOOM);
   const half = size.height / 2 / worldPoints(allowed);
-  return { x, y: Math.min(1 - half, Math.max(half, y)), zoom: allowed };
+  return { x, y: clamp(y, half, 1 - half), zoom: allowed };
 }
 
 export function dragged(view: Viewpoint, by: Point, size: Size): Viewpoint {

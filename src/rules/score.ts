@@ -1,4 +1,7 @@
 import type { Finding } from '@/types/detection';
+import { clamp, sumOf } from '@/utils/numbers';
+
+import { areaOf } from './boxes';
 
 /** Below this a name counts for nothing: no score and no first. */
 export const MIN_CONFIDENCE = 0.5;
@@ -30,13 +33,13 @@ export function scoreParts(bird: Traits): ScorePart[] {
 
 /** The score formula's value, whether or not the bird is clear enough to be given it. */
 export function meritOf(bird: Traits): number {
-  const sum = scoreParts(bird).reduce((total, part) => total + part.points, 0);
-  return Math.min(100, Math.max(0, sum));
+  const sum = sumOf(scoreParts(bird), (part) => part.points);
+  return clamp(sum, 0, 100);
 }
 
 export function unscoredReason({ confidence, bbox }: Clarity): UnscoredReason | null {
   if (confidence < MIN_CONFIDENCE) return 'unsure';
-  return bbox.w * bbox.h < MIN_SHARE_OF_FRAME - EPSILON ? 'tooSmall' : null;
+  return areaOf(bbox) < MIN_SHARE_OF_FRAME - EPSILON ? 'tooSmall' : null;
 }
 
 export function scoreOf(bird: Traits & Clarity): number | null {

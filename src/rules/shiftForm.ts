@@ -1,7 +1,7 @@
 import type { TripBody } from '@/types/cameraClock';
-import { fromWallClock, SECOND, toWallClock } from '@/utils/time';
+import { dateOf, fromWallClock, SECOND, toWallClock } from '@/utils/time';
 
-import { dateOf, wholeDays } from './cameraClock';
+import { wholeDays } from './cameraClock';
 import { readDate, readTime } from './typedTime';
 
 /** As typed: when a camera's first photo was really taken, and the days to shift. */

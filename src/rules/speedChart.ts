@@ -1,5 +1,6 @@
 import type { FrameTally, SpeedChart, SpeedRange } from '@/types/coach';
 import { groupBy } from '@/utils/collections';
+import { clamp, sumOf } from '@/utils/numbers';
 
 import { isSlower } from './softCause';
 
@@ -9,7 +10,7 @@ export const BAR_COUNT = 6;
 type Timed = FrameTally & { shutterS: number };
 
 export const countFrames = (tallies: Pick<FrameTally, 'frames'>[]) =>
-  tallies.reduce((sum, tally) => sum + tally.frames, 0);
+  sumOf(tallies, (tally) => tally.frames);
 
 const withSpeed = (tallies: FrameTally[]) =>
   tallies.filter((tally): tally is Timed => tally.shutterS !== null && tally.shutterS > 0);
@@ -55,7 +56,7 @@ export function speedChart(tallies: FrameTally[], neededS: number): SpeedChart |
 
   const first = firstStop(timed.map((tally) => stopOf(tally.shutterS, neededS)));
   const byBar = groupBy(timed, (tally) =>
-    Math.min(BAR_COUNT - 1, Math.max(0, stopOf(tally.shutterS, neededS) - first)),
+    clamp(stopOf(tally.shutterS, neededS) - first, 0, BAR_COUNT - 1),
   );
   const slower = timed.filter((tally) => isSlower(tally.shutterS, neededS));
   return {

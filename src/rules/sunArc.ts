@@ -1,5 +1,6 @@
 import type { Box, Point } from '@/types/geometry';
 import type { Light } from '@/types/light';
+import { clamp } from '@/utils/numbers';
 
 import { GOLDEN_ALTITUDE } from './light';
 
@@ -16,7 +17,7 @@ function piecesBetween(points: Point[], top: number, bottom: number): Point[][] 
     const from = points[index - 1];
     if (!from || Math.max(from.y, to.y) < top || Math.min(from.y, to.y) > bottom) return [];
     const cut = (end: Point) => {
-      const y = Math.min(bottom, Math.max(top, end.y));
+      const y = clamp(end.y, top, bottom);
       return y === end.y
         ? end
         : { x: from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y), y };

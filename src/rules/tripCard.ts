@@ -3,8 +3,7 @@ import type { Box, Size } from '@/types/geometry';
 import type { TripSpecies } from '@/types/journal';
 import { CARD_FIRSTS, type CardFirst, type TripCard } from '@/types/report';
 
-import { centreOf } from './boxes';
-import { reachesPast, windowOnBird } from './framing';
+import { reachesPast, windowAround, windowOnBird } from './framing';
 
 /** In pixels of the shared file. */
 export const CARD = { width: 1080, height: 1350, photoHeight: 900 };
@@ -55,10 +54,7 @@ export function cardWindow(bird: Box, picture: Size, birds: Box[]): Box {
     CARD.width / (whole.w * picture.width),
   );
   if (share >= 1 || birds.length > 1 || reachesPast(whole)) return whole;
-  const [w, h] = [whole.w * share, whole.h * share];
-  const start = (middle: number, length: number) =>
-    Math.min(1 - length, Math.max(0, middle - length / 2));
-  return { x: start(centreOf(bird).x, w), y: start(centreOf(bird).y, h), w, h };
+  return windowAround(bird, whole.w * share, whole.h * share);
 }
 
 /** The part of a window that lies on the picture. */

@@ -1,6 +1,4 @@
-import { fromWallClock, toWallClock } from '@/utils/time';
-
-import { dateOf } from './cameraClock';
+import { dateOf, fromWallClock, toWallClock } from '@/utils/time';
 
 const pad = (digits: string | number) => String(digits).padStart(2, '0');
 

@@ -1,5 +1,6 @@
 import type { Extent, ViewerBird } from '@/types/culling';
 import type { Box, Point, Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 import { centreOf } from './boxes';
 
@@ -26,11 +27,6 @@ const CLOSEST_PINCH = 6;
 export const CLOSE_UP_SIDE = 2560;
 /** A close-up reaches this share of the stage past each edge, so that a small pan stays sharp. */
 const CLOSE_UP_MARGIN = 0.2;
-
-function within(value: number, low: number, high: number): number {
-  'worklet';
-  return Math.min(high, Math.max(low, value));
-}
 
 /** Where along one side a picture may start: covering the stage, or else centred on it. */
 function startRange(length: number, room: number): [number, number] {
@@ -60,7 +56,7 @@ export function place(mode: ZoomMode, picture: Size, bird: Subject | null, stage
   const [w, h] = [scale * picture.width, scale * picture.height];
   const middle = subject ? centreOf(head ?? subject.bbox) : { x: 0.5, y: 0.5 };
   const start = (at: number, length: number, room: number) =>
-    head ? room / 2 - at * length : within(room / 2 - at * length, ...startRange(length, room));
+    head ? room / 2 - at * length : clamp(room / 2 - at * length, ...startRange(length, room));
   return {
     ...{ x: start(middle.x, w, stage.width), y: start(middle.y, h, stage.height), w, h },
     stage,
@@ -88,11 +84,11 @@ export function pictureOn({ x, y, w, h, stage }: Placement, nudge: Nudge): Box {
 /** The nearest nudge that shows no more backdrop than the mode itself does. */
 export function limitNudge(placement: Placement, wanted: Nudge): Nudge {
   'worklet';
-  const scale = within(wanted.scale, placement.minScale, placement.maxScale);
+  const scale = clamp(wanted.scale, placement.minScale, placement.maxScale);
   const scaled = pictureOn(placement, { scale, x: 0, y: 0 });
   const shift = (by: number, start: number, length: number, room: number) => {
     const [low, high] = startRange(length, room);
-    return within(by, Math.min(0, low - start), Math.max(0, high - start));
+    return clamp(by, Math.min(0, low - start), Math.max(0, high - start));
   };
   return {
     scale,
@@ -104,7 +100,7 @@ export function limitNudge(placement: Placement, wanted: Nudge): Nudge {
 /** Scales so that what lies under `focal` stays there. */
 export function scaleAbout(placement: Placement, nudge: Nudge, focal: Point, by: number): Nudge {
   'worklet';
-  const scale = within(nudge.scale * by, placement.minScale, placement.maxScale);
+  const scale = clamp(nudge.scale * by, placement.minScale, placement.maxScale);
   const ratio = scale / nudge.scale;
   const x = focal.x - placement.stage.width / 2;
   const y = focal.y - placement.stage.height / 2;
@@ -130,7 +126,7 @@ export function closeUpRegion(placement: Placement, nudge: Nudge, picture: Size)
   const corner = (share: number) => {
     const { width, height } = placement.stage;
     const { x, y } = pointUnder(placement, nudge, { x: share * width, y: share * height });
-    const onPixel = (at: number, pixels: number) => Math.round(within(at, 0, 1) * pixels) / pixels;
+    const onPixel = (at: number, pixels: number) => Math.round(clamp(at, 0, 1) * pixels) / pixels;
     return { x: onPixel(x, picture.width), y: onPixel(y, picture.height) };
   };
   const [from, to] = [corner(-CLOSE_UP_MARGIN), corner(1 + CLOSE_UP_MARGIN)];

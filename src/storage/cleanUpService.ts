@@ -2,6 +2,7 @@ import { findRemovable, letFilesGo } from '@/db/cleanUp';
 import type { Sweeper } from '@/removal/sweeper';
 import type { ServiceContext } from '@/serviceContext';
 import type { CleanUpPlan, CleanUpScope, Freed } from '@/types/cleanUp';
+import { chunksOf } from '@/utils/collections';
 
 /** A small transaction needs little room on a full phone, and keeps no upload waiting. */
 const PHOTOS_AT_A_TIME = 2000;
@@ -21,8 +22,7 @@ export function createCleanUpService(context: ServiceContext, sweeper: Sweeper) 
     async run({ scope, photoIds }: CleanUpPlan): Promise<Freed> {
       const freed = { photos: 0, bytes: 0 };
       try {
-        for (let start = 0; start < photoIds.length; start += PHOTOS_AT_A_TIME) {
-          const batch = photoIds.slice(start, start + PHOTOS_AT_A_TIME);
+        for (const batch of chunksOf(photoIds, PHOTOS_AT_A_TIME)) {
           const { photos, bytes } = await transact(async (tx) => {
             const found = await findRemovable(tx, scope, ports.clock.now(), batch);
             await letFilesGo(tx, found.photoIds);

@@ -3,7 +3,7 @@ import type { Db } from '@/db/database';
 import { writeFiling } from '@/db/filings';
 import { deleteEmptyImportTrips, hasMadeTrips } from '@/db/importTrips';
 import { findTrackPosition } from '@/db/trackPoints';
-import { listTripsTouching, updateTrip, widened } from '@/db/trips';
+import { listTripsTouching, updateTrip } from '@/db/trips';
 import { corrected } from '@/rules/cameraClock';
 import {
   momentOf,
@@ -18,6 +18,7 @@ import type { ServiceContext } from '@/serviceContext';
 import type { Body } from '@/types/cameraClock';
 import type { Position } from '@/types/geometry';
 import type { Trip } from '@/types/trip';
+import { widened } from '@/utils/time';
 
 import { gather } from './gather';
 import type { LifeCycle } from './lifeCycle';

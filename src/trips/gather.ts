@@ -2,9 +2,9 @@ import type { Db } from '@/db/database';
 import { listIdsInTrips } from '@/db/filings';
 import { listImportTrips, rezonePhotos, writeImportTrip, type ImportTrip } from '@/db/importTrips';
 import { absorbTrip } from '@/db/tripMerge';
-import { widened } from '@/db/trips';
 import { revise } from '@/firsts/revise';
 import { areOneOuting, FILING_REACH_MS, fuse, type Stretch } from '@/rules/filing';
+import { widened } from '@/utils/time';
 
 type Leftovers = {
   importId: string;

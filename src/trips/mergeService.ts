@@ -1,13 +1,14 @@
 import { listIdsInTrips } from '@/db/filings';
 import { locateUnplaced } from '@/db/trackPoints';
 import { absorbTrip, fixWindow, havePhotosWithin } from '@/db/tripMerge';
-import { findTrip, listTripsTouching, updateTrip, widened } from '@/db/trips';
+import { findTrip, listTripsTouching, updateTrip } from '@/db/trips';
 import { revise } from '@/firsts/revise';
 import { SAME_OUTING_MS } from '@/rules/filing';
 import { TRACK_REACH_MS } from '@/rules/track';
 import { MERGE_REACH_MS, mergedTrip } from '@/rules/tripMerge';
 import type { ServiceContext } from '@/serviceContext';
 import type { Neighbour, Trip } from '@/types/trip';
+import { widened } from '@/utils/time';
 
 import { REFILED } from './refile';
 

@@ -10,7 +10,7 @@ import {
 } from '@/db/filings';
 import { deleteEmptyImportTrips } from '@/db/importTrips';
 import { relocatePhotos } from '@/db/trackPoints';
-import { findTrip, listTripsTouching, widened } from '@/db/trips';
+import { findTrip, listTripsTouching } from '@/db/trips';
 import type { Topic } from '@/events';
 import { revise } from '@/firsts/revise';
 import type { CorePorts } from '@/ports/core';
@@ -20,6 +20,7 @@ import { FILING_REACH_MS, SAME_OUTING_MS, stretchOf, tripByDate } from '@/rules/
 import { wasOpenAt } from '@/rules/tripState';
 import type { Trip } from '@/types/trip';
 import { groupBy, leastBy, splitAtGaps } from '@/utils/collections';
+import { widened } from '@/utils/time';
 
 import { gather } from './gather';
 

@@ -9,12 +9,11 @@ import { idleSince } from '@/rules/tripState';
 import type { ServiceContext } from '@/serviceContext';
 import type { Trip } from '@/types/trip';
 
-import type { Filing } from './filing';
 import type { LifeCycle } from './lifeCycle';
 import { createMergeService } from './mergeService';
 import { refile, REFILED } from './refile';
 
-export function createTripService(context: ServiceContext, lifeCycle: LifeCycle, filing: Filing) {
+export function createTripService(context: ServiceContext, lifeCycle: LifeCycle) {
   const { ports, db, transact, events } = context;
   const { clock } = ports;
 
@@ -30,7 +29,6 @@ export function createTripService(context: ServiceContext, lifeCycle: LifeCycle,
 
     /** The active or stand-by trip. */
     open: lifeCycle.open,
-    forImport: filing.preview,
 
     async get(id: string): Promise<Trip | null> {
       const open = await lifeCycle.open();

@@ -1,3 +1,5 @@
+import type { Span } from '@/utils/time';
+
 import type { Position } from './geometry';
 import type { Mark } from './photo';
 import type { EbirdNames } from './taxon';
@@ -46,13 +48,10 @@ export type DayChoices = {
 
 export type ChecklistChoices = { days: Record<string, DayChoices>; scientificOnly: boolean };
 
-/** UTC milliseconds. */
-export type Period = { from: number; to: number };
-
 export type ExportOverview = {
   pending: number;
   /** `lastPhotoAt` is set when the route goes on after that photo. */
-  route: (Period & { lastPhotoAt: number | null }) | null;
+  route: (Span & { lastPhotoAt: number | null }) | null;
 };
 
 /** A file in app storage, which stays until the next export or launch. */

@@ -13,6 +13,11 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function chunksOf<Item>(items: Item[], size: number): Item[][] {
+  const length = Math.ceil(items.length / size);
+  return Array.from({ length }, (_, index) => items.slice(index * size, (index + 1) * size));
+}
+
 /** Cuts items that are in order wherever two neighbours are more than `gap` apart. */
 export function splitAtGaps<Item>(
   items: Item[],

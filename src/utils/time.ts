@@ -12,3 +12,12 @@ export function fromWallClock(wallClock: string, utcOffsetMin: number): number {
 export function toWallClock(at: number, utcOffsetMin: number): string {
   return new Date(at + utcOffsetMin * MINUTE).toISOString().slice(0, -1);
 }
+
+export const dateOf = (wallClock: string) => wallClock.slice(0, 10);
+
+/** UTC milliseconds, both ends included. */
+export type Span = { from: number; to: number };
+
+export function widened({ from, to }: Span, byMs: number): Span {
+  return { from: from - byMs, to: to + byMs };
+}

@@ -6,6 +6,5 @@ export const MALLARD = 2237816181; // Anas platyrhynchos
 export const HARRIER = 2693911818; // Circus hudsonius
 export const NUTHATCH = 2620085152; // Sitta europaea
 export const OWL = 1630225280; // Strix aluco
-export const SPOONBILL = 2695201985; // Platalea leucorodia
 export const GOOSE = 1257063656; // Anser anser
 export const GENUS_ARDEA = 7714361650; // Ardea

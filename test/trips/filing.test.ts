@@ -18,7 +18,7 @@ test.each([
 });
 
 test('a window beats the hour after an end, the latest start wins, and the demo takes nothing', async () => {
-  const { addEnded, file, trips } = await openTrips();
+  const { addEnded, file, preview, trips } = await openTrips();
   await addEnded('long', at('06:00'), at('12:00'));
   await addEnded('inner', at('08:00'), at('09:00'));
   await addEnded('demo', at('08:15'), at('16:00'), { isDemo: true });
@@ -29,7 +29,7 @@ test('a window beats the hour after an end, the latest start wins, and the demo 
   expect(await tripAt('09:30')).toBe('long');
   expect(await tripAt('12:30')).toBe('long');
   expect(await tripAt('15:00')).toBe(open.id);
-  expect(await trips.forImport({ ...taken(at('08:30')), fallbackAt: 0 })).toMatchObject({
+  expect(await preview({ ...taken(at('08:30')), fallbackAt: 0 })).toMatchObject({
     id: 'inner',
   });
 });

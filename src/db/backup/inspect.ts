@@ -1,15 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Database, Db } from '../database';
 import { migrate } from '../migrate';
 import bundled from '../migrations/all.json';
+import { findsAny } from '../queryTools';
 import { claimedPaths, isPhotoPath } from './paths';
 import type { Side } from './tables';
-
-async function findsAny(db: Db, query: SQL): Promise<boolean> {
-  const [found] = await db.get<[number]>(sql`select exists (${query})`);
-  return found === 1;
-}
 
 /** A trigger, view or virtual table could give other rows later than those that were checked. */
 const activeParts = sql`

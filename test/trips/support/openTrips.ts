@@ -66,7 +66,8 @@ export async function openTrips({ zone = 'UTC' }: { zone?: Zone } = {}) {
     clock,
     settings: context.settings,
     file,
-    trips: createTripService(context, lifeCycle, filing).api,
+    preview: filing.preview,
+    trips: createTripService(context, lifeCycle).api,
     cameraClock: createCameraClockService(context).api,
 
     addEnded: (id: string, startedAt: number, endedAt: number, more: Partial<Trip> = {}) =>

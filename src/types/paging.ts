@@ -1,0 +1,1 @@
+export type Paging = { offset: number; limit: number };
