@@ -1,4 +1,3 @@
-import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
@@ -9,7 +8,7 @@ import {
   startImport,
   writeCard,
 } from '../imports/support/cards';
-import { scratchFolder } from '../support/cleanups';
+import { leftByKill } from '../support/cleanups';
 import { HERON, SWAN } from '../support/species';
 import { startTestCore } from '../support/testCore';
 import {
@@ -45,9 +44,7 @@ test('a restore that is killed at any step leaves all of the old data or all of 
     // Of a run of like statements, such as one for each table, the first stands for all.
     const kind = step.startsWith('sql') ? step.slice(0, 16) : step;
     if (kind !== lastKind && !step.startsWith('sql select')) {
-      const dataDir = scratchFolder();
-      cpSync(app.dataDir, dataDir, { recursive: true });
-      kills.push({ dataDir, committed });
+      kills.push({ dataDir: leftByKill(app.dataDir), committed });
     }
     lastKind = kind;
     if (step.startsWith('remove photos')) steps.before = () => {};

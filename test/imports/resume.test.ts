@@ -1,11 +1,11 @@
-import { cpSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import { readFileSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { RESERVED_BYTES } from '@/rules/storage';
 import { DAY } from '@/utils/time';
 
 import { list, startCli } from '../dev/support/cliProcess';
-import { scratchFolder } from '../support/cleanups';
+import { leftByKill, scratchFolder } from '../support/cleanups';
 import { MORNING, relaunch, startTestCore, type TestCore } from '../support/testCore';
 import { until } from '../support/until';
 import {
@@ -196,8 +196,7 @@ test('a file that takes the app down three times fails, and the import goes on',
     await until(
       async () => (await app.core.photos.load(await app.core.photos.ids()))[0]?.thumbPath,
     );
-    // What is on disk at this moment is what a kill would leave.
-    cpSync(app.dataDir, (dataDir = scratchFolder()), { recursive: true });
+    dataDir = leftByKill(app.dataDir);
   }
   expect(await outcomeOf(await startTestCore({ dataDir }), id)).toMatchObject({
     state: 'complete',

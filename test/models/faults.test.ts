@@ -1,11 +1,11 @@
-import { cpSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { STALL_MS } from '@/models/hostClient';
 import { MANIFEST_NAME } from '@/models/manifest';
 import type { CorePorts } from '@/ports/core';
 
-import { scratchFolder } from '../support/cleanups';
+import { leftByKill, scratchFolder } from '../support/cleanups';
 import { until } from '../support/until';
 import { FILES, hostPack, md5, noise, PACK_BYTES, writePack } from './support/hostedPack';
 import { intact, openModels } from './support/openModels';
@@ -146,9 +146,7 @@ test('killed at any step, the next launch finishes without fetching anything twi
   /** What a kill at this moment would leave on the phone. */
   function keepImage(): void {
     if (host.requests.length === 0) return;
-    const image = scratchFolder();
-    cpSync(dataDir, image, { recursive: true });
-    kills.push({ dataDir: image, fetched: host.requests.map(({ name }) => name) });
+    kills.push({ dataDir: leftByKill(dataDir), fetched: host.requests.map(({ name }) => name) });
   }
 
   const watched = ({ files, sql, ...ports }: CorePorts): CorePorts => ({
@@ -185,8 +183,7 @@ test('killed in mid-file, the next launch goes on from that byte unasked', async
   host.setFault('stall');
   await models.download();
   await models.reaches(8000);
-  const dataDir = scratchFolder();
-  cpSync(models.dataDir, dataDir, { recursive: true });
+  const dataDir = leftByKill(models.dataDir);
 
   host.setFault('none');
   const again = await openModels({ fileHostUrl: host.url, dataDir });

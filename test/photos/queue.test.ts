@@ -1,17 +1,8 @@
-import { cpSync } from 'node:fs';
-
-import { scratchFolder } from '../support/cleanups';
+import { leftByKill } from '../support/cleanups';
 import { MORNING, relaunch, startTestCore, type TestCore } from '../support/testCore';
 import { until } from '../support/until';
 
 const analyzing = (app: TestCore) => until(() => app.standIns.analyzer.seen.length > 0);
-
-/** The data folder as a kill at this moment would leave it. */
-function snapshot(app: TestCore): string {
-  const copy = scratchFolder();
-  cpSync(app.dataDir, copy, { recursive: true });
-  return copy;
-}
 
 test('the newest run of frames is analysed first, each run in capture order', async () => {
   const app = await startTestCore();
@@ -74,7 +65,7 @@ test('an interrupted analysis is tried again, and the third interruption fails t
   let app = first;
   for (let kill = 1; kill <= 3; kill += 1) {
     await until(() => standIns.analyzer.seen.length === kill);
-    app = await startTestCore({ dataDir: snapshot(app), standIns });
+    app = await startTestCore({ dataDir: leftByKill(app.dataDir), standIns });
   }
   expect(await app.photos()).toMatchObject([{ analysisState: 'failed', error: 'interrupted' }]);
 });

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -25,4 +25,11 @@ export function scratchFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'pinfeather-'));
   cleanups.push(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** A copy of a data folder that is in use: what a kill at this moment would leave. */
+export function leftByKill(dataDir: string): string {
+  const copy = scratchFolder();
+  cpSync(dataDir, copy, { recursive: true });
+  return copy;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Database, Db } from '../database';
-import { migrate } from '../migrate';
+import { hasBrokenReference, migrate } from '../migrate';
 import bundled from '../migrations/all.json';
 import { findsAny } from '../queryTools';
 import { claimedPaths, isPhotoPath } from './paths';
@@ -21,7 +21,7 @@ export async function upgradeRecords(records: Database, migrations: string[][] =
   await migrate(records, migrations);
   // The checks that follow may read an index in place of its table, so the two must agree.
   await db.run(sql`reindex`);
-  return (await findsAny(db, sql`select 1 from pragma_foreign_key_check`)) ? 'damaged' : 'sound';
+  return (await hasBrokenReference(db)) ? 'damaged' : 'sound';
 }
 
 /** Adds the table `carried`: the pictures that the backup holds. */
