@@ -3,9 +3,10 @@ import {
   closeSync,
   constants,
   createReadStream,
-  fsync,
+  fstatSync,
   mkdirSync,
   openSync,
+  read,
   renameSync,
   statfsSync,
 } from 'node:fs';
@@ -16,33 +17,13 @@ import { promisify } from 'node:util';
 import type { FileInfo, FilesPort } from '@/ports/files';
 
 import { download } from './download';
+import { flush } from './flush';
 
 const HASH_CHUNK_BYTES = 1 << 20;
 const OWNER_READS_AND_WRITES = 0o644;
 const NOTHING_THERE = ['ENOENT', 'ENOTDIR', 'ELOOP'];
 const onWindows = process.platform === 'win32';
-
-async function withFile<Result>(
-  path: string,
-  flags: string,
-  work: (file: fs.FileHandle) => Promise<Result>,
-): Promise<Result> {
-  const file = await fs.open(path, flags);
-  try {
-    return await work(file);
-  } finally {
-    await file.close();
-  }
-}
-
-/**
- * On an upload's way, only the wait for the disk goes to the thread pool: while analysis keeps the
- * cores busy, each trip there takes far longer than the call itself.
- */
-async function flush(path: string): Promise<void> {
-  const file = openSync(path, onWindows ? 'r+' : 'r');
-  await promisify(fsync)(file).finally(() => closeSync(file));
-}
+const readAt = promisify(read);
 
 /** App storage is the folder `root`. */
 export function createNodeFiles(root: string): FilesPort {
@@ -50,8 +31,8 @@ export function createNodeFiles(root: string): FilesPort {
   mkdirSync(storage, { recursive: true });
   const nativePath = (path: string) => resolve(storage, path);
 
-  async function writable(path: string): Promise<string> {
-    await fs.mkdir(dirname(nativePath(path)), { recursive: true });
+  function writable(path: string): string {
+    mkdirSync(dirname(nativePath(path)), { recursive: true });
     return nativePath(path);
   }
 
@@ -82,18 +63,22 @@ export function createNodeFiles(root: string): FilesPort {
       const entries = await Promise.all(names.map((name) => stat(inFolder(folder, name))));
       return entries.filter((entry) => entry !== null);
     },
-    read: (path, { offset, length }) =>
-      withFile(nativePath(path), 'r', async (file) => {
-        const { size } = await file.stat();
-        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
-        const { bytesRead } = await file.read(bytes, 0, bytes.length, offset);
+    // One turn of the event loop, since any turn may have to wait for a model.
+    async read(path, { offset, length }) {
+      const file = openSync(nativePath(path), 'r');
+      try {
+        const bytes = new Uint8Array(Math.max(0, Math.min(length, fstatSync(file).size - offset)));
+        const { bytesRead } = await readAt(file, bytes, 0, bytes.length, offset);
         return bytesRead === bytes.length ? bytes : bytes.slice(0, bytesRead);
-      }),
+      } finally {
+        closeSync(file);
+      }
+    },
     readText: (path) => fs.readFile(nativePath(path), 'utf8'),
-    write: async (path, content) => fs.writeFile(await writable(path), content),
-    append: async (path, content) => fs.appendFile(await writable(path), content),
+    write: async (path, content) => fs.writeFile(writable(path), content),
+    append: async (path, content) => fs.appendFile(writable(path), content),
     async copy(from, to) {
-      await fs.copyFile(nativePath(from), await writable(to), constants.COPYFILE_FICLONE);
+      await fs.copyFile(nativePath(from), writable(to), constants.COPYFILE_FICLONE);
       // A copy keeps the mode of its source, and a locked card's files are read-only.
       await fs.chmod(nativePath(to), OWNER_READS_AND_WRITES);
     },
@@ -122,6 +107,6 @@ export function createNodeFiles(root: string): FilesPort {
       const { bavail, bsize } = statfsSync(storage);
       return bavail * bsize;
     },
-    download: async (url, to, options) => download(url, await writable(to), options),
+    download: async (url, to, options) => download(url, writable(to), options),
   };
 }

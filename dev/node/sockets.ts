@@ -7,6 +7,8 @@ import type { FilesPort } from '@/ports/files';
 import type { Connection, Received, ReceiveLimits, SocketsPort } from '@/ports/sockets';
 import { MINUTE, SECOND } from '@/utils/time';
 
+import { flushEarly } from './flush';
+
 /** Without `noDelay`, a 226 that follows a 150 waits some 40 ms for the peer's delayed ACK. */
 const SOCKET_OPTIONS = {
   noDelay: true,
@@ -15,6 +17,7 @@ const SOCKET_OPTIONS = {
   allowHalfOpen: true,
 };
 const LINGER_MS = 5 * SECOND;
+const EARLY_FLUSH_BYTES = 1 << 20;
 
 function wrap(socket: Socket, files: FilesPort): Connection {
   let outcome: Received['outcome'] | null = null;
@@ -31,11 +34,12 @@ function wrap(socket: Socket, files: FilesPort): Connection {
   socket.on('end', () => socket.write('', (error) => finish(error ? 'broken' : 'closed')));
 
   async function receiveInto(path: string, limits: ReceiveLimits): Promise<Received> {
+    const target = files.nativePath(path);
     let bytes = 0;
     let file: number;
     try {
-      mkdirSync(dirname(files.nativePath(path)), { recursive: true });
-      file = openSync(files.nativePath(path), 'a');
+      mkdirSync(dirname(target), { recursive: true });
+      file = openSync(target, 'a');
     } catch {
       socket.destroy();
       return { bytes, outcome: 'writeFailed' };
@@ -48,6 +52,7 @@ function wrap(socket: Socket, files: FilesPort): Connection {
       try {
         writeFileSync(file, chunk);
         bytes += chunk.length;
+        if (bytes % EARLY_FLUSH_BYTES < chunk.length) flushEarly(target);
       } catch {
         finish('writeFailed');
       }

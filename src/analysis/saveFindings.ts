@@ -72,11 +72,14 @@ export function createSaveFindings(
   { sweeper, report }: { sweeper: Sweeper; report(arrival: Arrival): void },
 ): SaveFindings {
   return async (result) => {
-    const { litter, saved } = await transact(async (tx) => {
-      const stored = await store(tx, result);
-      await discardFiles(tx, stored.litter);
-      return stored;
-    });
+    const { litter, saved } = await transact(
+      async (tx) => {
+        const stored = await store(tx, result);
+        await discardFiles(tx, stored.litter);
+        return stored;
+      },
+      { redoable: true },
+    );
     if (litter.length > 0) sweeper.wake();
     if (!saved) return;
     events.emit({ type: 'analyzed', photoId: result.photoId });

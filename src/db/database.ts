@@ -7,8 +7,19 @@ import { migrate } from './migrate';
 
 export type Db = SqliteRemoteDatabase;
 
+export type TransactOptions = {
+  /**
+   * The app does this work again by itself if a power cut undoes it, so the commit does not wait
+   * for the disk. A kill never undoes it, and the next ordinary commit makes it durable too.
+   */
+  redoable?: boolean;
+};
+
 /** Inside `work` use only its argument: the outer `db` waits for the transaction to end. */
-export type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+export type Transact = <Result>(
+  work: (tx: Db) => Promise<Result>,
+  options?: TransactOptions,
+) => Promise<Result>;
 
 export type Database = { db: Db; transact: Transact; close(): Promise<void> };
 
@@ -31,18 +42,24 @@ export async function connect(port: SqlPort, pragmas: string[]): Promise<Databas
   const tx = drizzleOver((text, params) => port.run(text, params));
   const db = drizzleOver((text, params) => inTurn(() => port.run(text, params)));
 
-  const transact: Transact = (work) =>
+  const commit: Transact = async (work) => {
+    await port.run('begin immediate', []);
+    try {
+      const result = await work(tx);
+      await port.run('commit', []);
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and the first error is the one to report.
+      await port.run('rollback', []).catch(() => undefined);
+      throw error;
+    }
+  };
+
+  const transact: Transact = (work, { redoable } = {}) =>
     inTurn(async () => {
-      await port.run('begin immediate', []);
-      try {
-        const result = await work(tx);
-        await port.run('commit', []);
-        return result;
-      } catch (error) {
-        // On a full disk SQLite has rolled back already, and the first error is the one to report.
-        await port.run('rollback', []).catch(() => undefined);
-        throw error;
-      }
+      if (!redoable) return commit(work);
+      await port.run('pragma synchronous = NORMAL', []);
+      return commit(work).finally(() => port.run('pragma synchronous = FULL', []));
     });
 
   for (const pragma of [...PRAGMAS, ...pragmas]) await port.run(`pragma ${pragma}`, []);

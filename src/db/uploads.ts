@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, not, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
-import { built } from './queryTools';
+import { amongListed, built, listedRows } from './queryTools';
 import { uploads } from './schema/photos';
 
 export type UploadRow = typeof uploads.$inferSelect;
@@ -10,17 +10,23 @@ const oldestQuery = built((db) =>
   db
     .select()
     .from(uploads)
+    .where(not(amongListed(uploads.id, 'except')))
     .orderBy(sql`rowid`)
     .limit(1)
     .prepare(),
 );
 
-export async function findOldestUpload(db: Db): Promise<UploadRow | null> {
-  return (await oldestQuery(db).get()) ?? null;
+export async function findOldestUpload(
+  db: Db,
+  exceptIds: string[] = [],
+): Promise<UploadRow | null> {
+  return (await oldestQuery(db).get({ except: JSON.stringify(exceptIds) })) ?? null;
 }
 
+const insertQuery = built((db) => db.insert(uploads).select(listedRows(uploads)).prepare());
+
 export async function insertUpload(db: Db, upload: UploadRow): Promise<void> {
-  await db.insert(uploads).values(upload);
+  await insertQuery(db).run({ rows: JSON.stringify([upload]) });
 }
 
 export async function renameUpload(db: Db, path: string, name: string): Promise<void> {

@@ -66,13 +66,25 @@ export async function createIntake(context: ServiceContext, filing: Filing, swee
     }
 
     const paths = await store(arrival, file, match);
-    const { outcome, fresh, obsolete } = await transact(async (tx) => {
-      const { photoId, tripId, ...rest } = await record(tx, { ...arrival, ...paths, file, match });
-      const result = { kind: match.kind === 'new' ? 'added' : 'joined', photoId, tripId } as const;
-      await arrival.settle(tx, result);
-      await discardFiles(tx, rest.obsolete);
-      return { outcome: result, ...rest };
-    });
+    const { outcome, fresh, obsolete } = await transact(
+      async (tx) => {
+        const { photoId, tripId, ...rest } = await record(tx, {
+          ...arrival,
+          ...paths,
+          file,
+          match,
+        });
+        const result = {
+          kind: match.kind === 'new' ? 'added' : 'joined',
+          photoId,
+          tripId,
+        } as const;
+        await arrival.settle(tx, result);
+        await discardFiles(tx, rest.obsolete);
+        return { outcome: result, ...rest };
+      },
+      { redoable: match.kind === 'new' },
+    );
     if (fresh) events.emit({ type: 'saved', photoId: outcome.photoId });
     events.changed('photos', 'trips', 'storage');
     if (obsolete.length > 0) sweeper.wake();

@@ -9,6 +9,7 @@ import {
 } from '@/db/uploads';
 import type { ServiceContext } from '@/serviceContext';
 import { allEnded } from '@/utils/allEnded';
+import { MINUTE } from '@/utils/time';
 import { createWorker } from '@/utils/worker';
 
 import type { Arrival, Outcome } from './arrival';
@@ -22,6 +23,8 @@ export type Upload = {
   wholeOnly?: boolean;
 };
 
+const RETRY_MS = MINUTE;
+
 /** Makes what a camera sends safe at once, and hands it to `add` afterwards. */
 export function createUploads(
   { ports, db, transact, events, onClose }: ServiceContext,
@@ -29,6 +32,8 @@ export function createUploads(
 ) {
   const { files, random, clock } = ports;
   const beingSaved = new Set<string>();
+  const passedOver: string[] = [];
+  let cancelRetry = () => {};
   let received = 0;
   let skipped = 0;
 
@@ -45,18 +50,36 @@ export function createUploads(
     }
   }
 
-  const worker = createWorker(async () => {
-    const upload = await findOldestUpload(db);
-    if (!upload || beingSaved.has(upload.id)) return false;
+  async function file(upload: UploadRow): Promise<void> {
     const settle = (tx: Db) => deleteUpload(tx, upload.id);
     if (!(await files.stat(upload.path))) await settle(db);
     else if ((await add({ ...upload, source: 'ftp', settle })).kind === 'skipped') {
       skipped += 1;
       events.changed('photos');
     }
+  }
+
+  function tryAgain(): void {
+    passedOver.length = 0;
+    worker.wake();
+  }
+
+  /** An upload that cannot be filed just now keeps its row, and holds up none behind it. */
+  function passOver(id: string, error: unknown): void {
+    ports.onError(error);
+    passedOver.push(id);
+    cancelRetry();
+    cancelRetry = clock.alarm(clock.now() + RETRY_MS, tryAgain);
+  }
+
+  const worker = createWorker(async () => {
+    const upload = await findOldestUpload(db, passedOver);
+    if (!upload || beingSaved.has(upload.id)) return false;
+    await file(upload).catch((error) => passOver(upload.id, error));
     return true;
   }, ports.onError);
-  onClose(worker.stop);
+  onClose(() => worker.stop().then(() => cancelRetry()));
+  onClose(ports.phone.onWake(tryAgain));
 
   return {
     /** Goes on with uploads that an earlier run acknowledged and did not get to. */

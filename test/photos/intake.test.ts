@@ -119,3 +119,28 @@ test.each(['file', 'row'])(
     expect(storedFiles(app)).toHaveLength(1);
   },
 );
+
+test('an upload that cannot be filed holds up no other, and is tried again', async () => {
+  let stuck: string | null | undefined;
+  const app = await startTestCore({
+    adaptPorts: ({ files, ...ports }) => ({
+      ...ports,
+      files: {
+        ...files,
+        async read(path, range) {
+          if (stuck === undefined) stuck = path;
+          if (path === stuck) throw new Error('The file is busy.');
+          return files.read(path, range);
+        },
+      },
+    }),
+  });
+  await app.send('A.JPG', await shot());
+  await app.send('B.JPG', await shot(MORNING + 5000));
+  expect(await app.photos()).toMatchObject([{ name: 'B.JPG' }]);
+  expect(app.errors.splice(0)).toHaveLength(1);
+
+  stuck = null;
+  app.standIns.clock.advance(60_000);
+  expect(await app.photos()).toMatchObject([{ name: 'A.JPG' }, { name: 'B.JPG' }]);
+});
