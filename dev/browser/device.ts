@@ -9,8 +9,8 @@ import { browserPickers } from './pickers';
 /** The dev panel stands in for the system's settings, and listens for this on the top window. */
 export const OPEN_SETTINGS_EVENT = 'pinfeather:open-settings';
 
-const isTyping = ({ target }: KeyboardEvent) =>
-  target instanceof Element && target.matches('input, textarea');
+const isTyping = ({ target, key }: KeyboardEvent) =>
+  key !== 'Escape' && target instanceof Element && target.matches('input, textarea');
 
 export const browserDevice: Device = {
   appVersion: app.expo.version,

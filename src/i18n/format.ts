@@ -64,7 +64,14 @@ export function formatShutter(seconds: number): string {
   return `${formatShutterValue(seconds)} s`;
 }
 
+/** Words that stay on one line, except after a comma. */
+export function unbroken(words: string): string {
+  return words.replace(/([^,]) /g, '$1\u00a0');
+}
+
+export const FACT_GAP = ' · ';
+
 /** One line of the facts that are known: "7:12 AM · 1/2000 s". */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter(Boolean).join(FACT_GAP);
 }

@@ -30,7 +30,7 @@ function Standing({ seenBefore, toPhotograph }: LifeCounts) {
         count={seenBefore}
         label={t('seenBefore.total')}
         detail={t('seenBefore.toPhotograph', { count: toPhotograph })}
-        art={<Icon name="binoculars" size={44} tone="gold" />}
+        art={<Icon name="tasks" size={44} tone="gold" />}
       />
       <Text tone="soft">{why}</Text>
     </>

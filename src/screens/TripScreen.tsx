@@ -1,10 +1,12 @@
 import { useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { CoachTab } from '@/components/coach/CoachTab';
 import { IconButton } from '@/components/kit/IconButton';
 import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { Segments } from '@/components/kit/Segments';
+import { TabPane } from '@/components/kit/TabPane';
 import { ReportTab } from '@/components/report/ReportTab';
 import { BirdsTab } from '@/components/trip/BirdsTab';
 import { PhotosTab } from '@/components/trip/PhotosTab';
@@ -61,12 +63,20 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
       <Loaded query={query}>
         {(summary) =>
           summary && (
-            <>
-              {tab === 'birds' && <BirdsTab summary={summary} onShowPhotos={showPhotos} />}
-              {tab === 'photos' && <PhotosTab summary={summary} />}
-              {tab === 'report' && <ReportTab trip={summary.trip} />}
-              {tab === 'coach' && <CoachTab tripId={tripId} />}
-            </>
+            <View key={tripId} className="flex-1">
+              <TabPane shown={tab === 'birds'}>
+                <BirdsTab summary={summary} onShowPhotos={showPhotos} />
+              </TabPane>
+              <TabPane shown={tab === 'photos'}>
+                <PhotosTab summary={summary} />
+              </TabPane>
+              <TabPane shown={tab === 'report'}>
+                <ReportTab trip={summary.trip} />
+              </TabPane>
+              <TabPane shown={tab === 'coach'}>
+                <CoachTab tripId={tripId} />
+              </TabPane>
+            </View>
           )
         }
       </Loaded>

@@ -3,7 +3,7 @@ import { addCulledTrip, journalOf } from '../backup/support/journals';
 import { watchSteps } from '../backup/support/steps';
 import { SWAN } from '../support/species';
 import { openApp } from './support/app';
-import { pick, see, seeNo, shared, tap } from './support/screen';
+import { openSettings, pick, see, seeNo, shared, tap } from './support/screen';
 
 test('a backup is saved, and restoring it brings back a deleted trip and its lifer', async () => {
   const steps = watchSteps();
@@ -27,8 +27,7 @@ test('a backup is saved, and restoring it brings back a deleted trip and its lif
   await tap(page, 'header.back');
   await tap(page, 'tab.LifeList');
   await see(page, 'lifeList.row', 'Mute Swan');
-  // The header of the Field tab is still in the page, under this one.
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await openSettings(page);
 
   await pick(page, 'settings.restore', samplePath('mute-swan'));
   await see(page, 'backup.setback', 'isn’t a Pinfeather backup');

@@ -25,6 +25,7 @@ test('the feed folds a burst and says why a photo has no score', async () => {
   await app.shoot({ name: 'SWAN.JPG', birds: new Error('Out of memory') });
   app.errors.length = 0;
   standIns.analyzer.script('SWAN.JPG', [{ taxonId: SWAN }]);
+  await see(page, 'feed.row', /Couldn’t be scored.*went wrong while scoring/);
   await tap(page, 'feed.retry');
   await see(page, 'feed.name', 'Mute Swan');
 

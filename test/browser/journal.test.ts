@@ -78,7 +78,7 @@ it('groups, filters and coaches a trip', async () => {
   await tap(page, 'trip.tab.photos');
   await seeScores('90 50 49 70 – 60');
   await tap(page, 'filter.score');
-  await tap(page, 'filter.score.60');
+  await tap(page, 'filter.from.60');
   await seeScores('90 70 60');
   await tap(page, 'filter.none');
   await seeScores('70 60');

@@ -38,6 +38,6 @@ test('an older import is filed by date, and a day split three ways is merged aga
   await tap(page, 'merge.before', 'Saturday morning');
   await tap(page, 'dialog.confirm');
   await see(page, 'trip.photoCount', '3');
-  await see(page, 'trip.when', /5:40.*7 h 20 min/);
+  await see(page, 'trip.when', /5:40.*7\sh\s20\smin/);
   expect(await core.journal.trips({ offset: 0, limit: 9 })).toHaveLength(1);
 });

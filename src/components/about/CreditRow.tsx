@@ -7,7 +7,7 @@ import { Icon } from '@/components/kit/Icon';
 import { ListRow } from '@/components/kit/ListRow';
 import { Text } from '@/components/kit/Text';
 import { useAction } from '@/hooks/useAction';
-import { joinFacts } from '@/i18n/format';
+import { joinFacts, unbroken } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { Credit } from '@/types/credit';
 
@@ -29,15 +29,13 @@ function LinkButton({ kind, url }: { kind: 'source' | 'licence'; url: string }) 
 export function CreditRow({ credit: { title, by, licence, note, url } }: { credit: Credit }) {
   const [open, setOpen] = useState(false);
   const known = licenceIn(licence);
-  const unbroken = known
-    ? licence?.replace(known.name, known.name.replaceAll(' ', '\u00a0'))
-    : licence;
+  const terms = known ? licence?.replace(known.name, unbroken) : licence;
   return (
     <>
       <ListRow
         testID="credit.row"
         label={title}
-        detail={joinFacts(by, unbroken)}
+        detail={joinFacts(by, terms)}
         aria-expanded={open}
         right={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="hint" />}
         onPress={() => setOpen(!open)}

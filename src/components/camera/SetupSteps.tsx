@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/kit/Card';
 import { Text } from '@/components/kit/Text';
+import { unbroken } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { CameraMaker } from '@/types/camera';
 
@@ -28,7 +29,7 @@ function MenuPath({ path }: { path: string }) {
     <View className="flex-row flex-wrap gap-1 rounded-control bg-note px-3 py-2">
       {path.match(/[^›]+›?/g)?.map((entry) => (
         <Text key={entry} variant="label" className="shrink">
-          {entry.trim()}
+          {entry.trim().replace(/. ›/, unbroken)}
         </Text>
       ))}
     </View>

@@ -107,7 +107,10 @@ export function Panes({ room, burst, photos, bestId, ...shared }: Props) {
   const closeUps = useCloseUps(scenes.flatMap((scene) => scene.request ?? []));
 
   return (
-    <View className="absolute inset-0 flex-row flex-wrap content-start" style={{ gap: GAP }}>
+    <View
+      className="absolute inset-0 flex-row flex-wrap content-start justify-center"
+      style={{ gap: GAP }}
+    >
       {scenes.map((scene) => (
         <Pane
           key={scene.photo.id}

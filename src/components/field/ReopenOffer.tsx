@@ -1,12 +1,11 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/kit/Button';
-import { Text } from '@/components/kit/Text';
 import { useCore } from '@/context/CoreContext';
 import { useToast } from '@/context/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n/t';
 import type { SightingKey } from '@/types/firsts';
+
+import { FeedStrip } from './FeedStrip';
 
 type Props = SightingKey & { name: string };
 
@@ -18,10 +17,7 @@ export function ReopenOffer({ tripId, taxonId, name }: Props) {
   });
 
   return (
-    <View className="flex-row items-center border-t border-divider pl-3">
-      <Text variant="caption" tone="soft" className="flex-1 py-2">
-        {t('feed.dismissedEarlier', { name })}
-      </Text>
+    <FeedStrip tone="soft" message={t('feed.dismissedEarlier', { name })}>
       <Button
         testID="feed.reopen"
         variant="text"
@@ -31,6 +27,6 @@ export function ReopenOffer({ tripId, taxonId, name }: Props) {
         busy={reopen.busy}
         onPress={reopen.run}
       />
-    </View>
+    </FeedStrip>
   );
 }

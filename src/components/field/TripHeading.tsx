@@ -1,26 +1,37 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
+import { Touchable } from '@/components/kit/Touchable';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDuration, formatTime, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { tripTitle } from '@/i18n/tripTitle';
+import { useAppNavigation } from '@/navigation/routes';
 import { deadlinesOf } from '@/rules/tripState';
 import type { Trip } from '@/types/trip';
 
 import { ScoresWaiting } from './ScoresWaiting';
 
 export function TripHeading({ trip }: { trip: Trip }) {
+  const navigation = useAppNavigation();
   const now = useNow();
   const { settings } = useSettings();
   const active = trip.state === 'active';
   return (
-    <View testID="field.trip" className="pt-1">
-      <Text role="heading" variant="section" numberOfLines={2}>
-        {tripTitle(trip)}
-      </Text>
+    <Touchable
+      testID="field.trip"
+      className="pt-1"
+      onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
+    >
+      <View className="flex-row items-center gap-2">
+        <Text variant="section" numberOfLines={1} className="shrink">
+          {tripTitle(trip)}
+        </Text>
+        <Icon name="chevron-right" size={14} tone="hint" />
+      </View>
       {/* As tall as the pill, which comes and goes with every shot. */}
       <View className="min-h-6 flex-row items-center gap-1.5">
         <View className={clsx('h-2 w-2 rounded-full', active ? 'bg-success' : 'bg-accent')} />
@@ -44,6 +55,6 @@ export function TripHeading({ trip }: { trip: Trip }) {
           {t('field.startedByPhoto')}
         </Text>
       )}
-    </View>
+    </Touchable>
   );
 }

@@ -1,17 +1,26 @@
-import type { Trip } from '@/types/trip';
+import { Note } from '@/components/kit/Note';
+import { offerDeclined } from '@/store/offersSlice';
+import { useAppDispatch, useAppSelector } from '@/store/store';
 
-import { CameraClockOffer } from './CameraClockOffer';
-import { FileByDateOffer } from './FileByDateOffer';
-import { MergeTripsOffer } from './MergeTripsOffer';
+import { useClockOffer, useFileByDateOffer, useMergeOffer, type Offer } from './useOffers';
 
-/** What the app has noticed about a trip's times, and would put right if asked. Mostly nothing. */
-export function TripOffers({ trip }: { trip: Trip }) {
-  if (trip.isDemo) return null;
-  return (
-    <>
-      <CameraClockOffer tripId={trip.id} />
-      <FileByDateOffer tripId={trip.id} />
-      <MergeTripsOffer tripId={trip.id} />
-    </>
-  );
+/** One at a time, so that offers never push the birds off the screen. */
+function FirstOffer({ of: offers }: { of: (Offer | null)[] }) {
+  const dispatch = useAppDispatch();
+  const declined = useAppSelector((state) => state.offers.declined);
+  const offer = offers.find((one) => one && !declined.includes(one.id));
+  if (!offer) return null;
+  return <Note {...offer} onDecline={() => dispatch(offerDeclined(offer.id))} />;
+}
+
+type Props = { tripId: string };
+
+/** What the app has noticed about a trip's times. Each fix can settle the ones after it. */
+export function TripOffers({ tripId }: Props) {
+  const offers = [useClockOffer(tripId), useFileByDateOffer(tripId), useMergeOffer(tripId)];
+  return <FirstOffer of={offers} />;
+}
+
+export function FileByDateOffer({ tripId }: Props) {
+  return <FirstOffer of={[useFileByDateOffer(tripId)]} />;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { FileByDateOffer } from '@/components/filing/FileByDateOffer';
+import { FileByDateOffer } from '@/components/filing/TripOffers';
 import { Button } from '@/components/kit/Button';
 import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';

@@ -19,7 +19,6 @@ export function EmptyJournal() {
   return (
     <Page>
       <EmptyState
-        compact
         testID="journal.empty"
         art="journal"
         title={t('journal.emptyTitle')}

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/kit/Card';
+import { Facts } from '@/components/kit/Facts';
 import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
@@ -36,12 +37,8 @@ export const TripCard = memo(function TripCard({ summary, onMenu, children }: Pr
           <Text testID="journal.name" variant="section" numberOfLines={2} className="pr-9">
             {title}
           </Text>
-          <Text variant="detail" tone="soft">
-            {tripWhen(trip)}
-          </Text>
-          <Text testID="journal.counts" variant="detail" tone="soft">
-            {tripCounts(summary)}
-          </Text>
+          <Facts>{tripWhen(trip)}</Facts>
+          <Facts testID="journal.counts">{tripCounts(summary)}</Facts>
           <TripPills summary={summary} className="pt-2" />
         </Touchable>
         <IconButton

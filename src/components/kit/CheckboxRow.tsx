@@ -29,7 +29,12 @@ export function CheckboxRow({ checked, onChange, radio = false, right = null, ..
             checked ? 'border-action bg-action' : 'border-outline',
           )}
         >
-          {checked && <Icon name="check" size={12} tone="onAction" />}
+          {checked &&
+            (radio ? (
+              <View className="h-2 w-2 rounded-full bg-on-action" />
+            ) : (
+              <Icon name="check" size={12} tone="onAction" />
+            ))}
         </View>
       }
     />

@@ -32,8 +32,8 @@ export function ChoiceTile({
       aria-checked={selected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-14 items-center justify-center gap-1.5 rounded-card border px-2',
-        icon ? 'py-4' : 'py-2',
+        'min-h-14 items-center gap-1.5 rounded-card border px-2',
+        icon ? 'py-4' : 'justify-center py-2',
         selected ? 'border-action bg-action' : 'border-outline bg-card',
         className,
       )}

@@ -1,13 +1,6 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, type View } from 'react-native';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type View } from 'react-native';
 
 import { usePaletteName, useSystemPalette } from '@/context/PaletteContext';
 
@@ -29,12 +22,10 @@ function Layer({ onClose, className, children }: Props) {
   const route = useContext(NavigationRouteContext);
   const system = useSystemPalette();
   const palette = usePaletteName() === 'viewer' ? 'viewer' : system;
-  const close = useEffectEvent(onClose);
 
   // A layout effect, so that a text field in the layer never lags behind its state.
   useLayoutEffect(() => {
-    setLayer(
-      id,
+    const view = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <ThemeScope palette={palette} className={className} onAccessibilityEscape={onClose}>
@@ -51,20 +42,12 @@ function Layer({ onClose, className, children }: Props) {
             {children}
           </ThemeScope>
         </NavigationRouteContext>
-      </NavigationContext>,
+      </NavigationContext>
     );
+    setLayer(id, { view, onClose });
   });
 
   useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
 
   return null;
 }

@@ -19,10 +19,10 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
         <View aria-hidden inert style={{ pointerEvents: 'none' }}>
           <Switch
             value={value}
-            trackColor={{ false: colors.line, true: colors.action }}
+            trackColor={{ false: colors.line, true: colors.outline }}
             ios_backgroundColor={colors.line}
-            thumbColor={value ? colors.onAction : 'white'}
-            activeThumbColor={colors.onAction}
+            thumbColor="white"
+            activeThumbColor="white"
           />
         </View>
       }

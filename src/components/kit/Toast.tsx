@@ -13,6 +13,7 @@ import { CoveredContext } from './OverlayHost';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 
+const ABOVE_SHEETS = 4;
 const BELOW_HEADER = 64;
 const ABOVE_TABS_AND_FOOTER = 156;
 
@@ -32,7 +33,7 @@ export function Toast({ message, tone, action, atTop, onDone }: Props) {
 
   const edge =
     atTop || covered
-      ? { top: insets.top + BELOW_HEADER }
+      ? { top: insets.top + (covered ? ABOVE_SHEETS : BELOW_HEADER) }
       : { bottom: insets.bottom + ABOVE_TABS_AND_FOOTER };
 
   return (
@@ -58,7 +59,7 @@ export function Toast({ message, tone, action, atTop, onDone }: Props) {
           style={{ boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)' }}
         >
           {failed && <Icon name="exclamation-circle" size={16} tone="error" />}
-          <Text variant="detail" className="flex-1 py-3">
+          <Text variant="detail" maxFontSizeMultiplier={1.3} className="flex-1 py-1.5">
             {message}
           </Text>
           {action && (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -10,6 +10,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+export const APPEAR_MS = 220;
+
+/** True inside something that is about to be taken off the screen. */
+export const LeavingContext = createContext(false);
+
 type Props = { children: ReactNode; style?: ViewStyle };
 
 type AppearProps = Props & {
@@ -19,15 +24,15 @@ type AppearProps = Props & {
   pop?: boolean;
 };
 
-/** Fades in when mounted. Under Reduce Motion it is simply there. */
+/** Fades in when mounted, and out when leaving. Under Reduce Motion it is simply there. */
 export function Appear({ rise = 0, pop = false, style, children }: AppearProps) {
   const shown = useSharedValue(useReducedMotion() ? 1 : 0);
+  const leaving = useContext(LeavingContext);
 
   useEffect(() => {
-    shown.set(
-      withTiming(1, { duration: 220, easing: Easing.out(pop ? Easing.back(2) : Easing.cubic) }),
-    );
-  }, [shown, pop]);
+    const easing = Easing.out(pop ? Easing.back(2) : Easing.cubic);
+    shown.set(withTiming(leaving ? 0 : 1, { duration: APPEAR_MS, easing }));
+  }, [shown, pop, leaving]);
 
   const moving = useAnimatedStyle(() => {
     const left = 1 - shown.value;

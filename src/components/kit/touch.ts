@@ -11,3 +11,6 @@ export const TAP_SLOP = 12;
 
 /** How long a single tap waits for a second. */
 export const DOUBLE_TAP_MS = 220;
+
+/** A released drag runs on for as far as this many seconds would take it. */
+export const COAST_S = 0.12;

@@ -29,11 +29,12 @@ export function DismissedSheet({ verdicts, onClose }: Props) {
                 thumbPath={row.coverPath}
                 detail={formatDate(row.firstAt, row.utcOffsetMin)}
                 className="mx-4 mb-2"
-                right={
+                pills={
                   <Button
                     testID="dismissed.reopen"
                     variant="outlined"
                     size="compact"
+                    icon="undo"
                     label={t('lifeList.reopen')}
                     onPress={() => verdicts.reopen.run(row)}
                   />

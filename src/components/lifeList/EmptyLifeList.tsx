@@ -17,7 +17,7 @@ export function EmptyLifeList({ seenBefore: count }: { seenBefore: number }) {
       >
         <Button
           testID="lifeList.field"
-          icon="camera"
+          icon="binoculars"
           label={t('lifeList.goToField')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Field' })}
         />
@@ -25,7 +25,7 @@ export function EmptyLifeList({ seenBefore: count }: { seenBefore: number }) {
         <Button
           testID="lifeList.seenBefore"
           variant="text"
-          icon="binoculars"
+          icon="tasks"
           label={count > 0 ? t('seenBefore.count', { count }) : t('seenBefore.bring')}
           onPress={() => navigation.navigate('SeenBefore')}
         />

@@ -45,7 +45,7 @@ export function Overview({ counts, verdicts }: Props) {
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           testID="lifeList.seenBefore"
-          icon="binoculars"
+          icon="tasks"
           label={count > 0 ? t('seenBefore.count', { count }) : t('seenBefore.bring')}
           onPress={() => navigation.navigate('SeenBefore')}
         />

@@ -47,8 +47,10 @@ export function BriefLight({ report, onPress }: { report: LightReport; onPress()
         <SunPath arc={arc} weight={0.65} />
       </Svg>
       <View className="flex-1">
-        <Text variant="strong">{headline}</Text>
-        <Text variant="detail" tone="soft">
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
+          {headline}
+        </Text>
+        <Text maxFontSizeMultiplier={1.3} variant="detail" tone="soft">
           {detail}
         </Text>
       </View>

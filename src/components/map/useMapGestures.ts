@@ -2,14 +2,13 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
+import { COAST_S, DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
 import { dragged, toWorld, worldPoints, zoomed, type Viewpoint } from '@/rules/mercator';
 import type { Point, Size } from '@/types/geometry';
 
 export const MAP_GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 /** How far past the map's edges the ground is drawn, so that a drag uncovers no blank. */
 export const OVERDRAW = 160;
-const COAST_S = 0.1;
 
 type Options = {
   live: SharedValue<Viewpoint>;

@@ -1,32 +1,47 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { PixelRatio, View } from 'react-native';
 
 import { Thumbnail } from '@/components/kit/Thumbnail';
+import { useSize } from '@/hooks/useSize';
 import { reachesPast, windowOnBird } from '@/rules/framing';
 import type { Frame } from '@/types/frame';
 
 import { Picture } from './Picture';
 
 const BACKDROP_BLUR = 24;
+/** Enlarged past this many pixels, a thumbnail looks soft. */
+const SOFT_FROM = 800;
+const REST_MS = 300;
 
 const percent = (share: number) => `${100 * share}%` as const;
+
+/** Waits a moment, so that a list which is flung past decodes no full pictures. */
+function FullPicture({ path }: { path: string }) {
+  const [rested, setRested] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setRested(true), REST_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return rested && <Picture path={path} contentFit="cover" priority="low" enforceEarlyResizing />;
+}
 
 type Props = {
   frame: Frame;
   /** Width over height. */
   aspect: number;
-  /** Lays the full picture over the thumbnail, for a photo that leads its screen. */
-  detailed?: boolean;
   /** Badges laid over the picture. */
   children?: ReactNode;
   testID?: string;
 };
 
 /** A photo in a frame of any shape, placed so that its bird is never cut off. */
-export function FramedPhoto({ frame, aspect, detailed, children, testID }: Props) {
+export function FramedPhoto({ frame, aspect, children, testID }: Props) {
   const picture = { width: frame.width ?? aspect, height: frame.height ?? 1 };
   const shown = windowOnBird(frame.bird?.bbox ?? null, picture, aspect, frame.boxes);
   const { x, y, w, h } = shown;
+  const { size, onLayout } = useSize();
+  const pixels = size ? PixelRatio.get() * Math.max(size.width, size.height) : 0;
+  const fullPath = pixels > SOFT_FROM ? frame.picturePath : null;
   return (
     <View testID={testID} className="overflow-hidden bg-tint" style={{ aspectRatio: aspect }}>
       {reachesPast(shown) && (
@@ -37,6 +52,7 @@ export function FramedPhoto({ frame, aspect, detailed, children, testID }: Props
         />
       )}
       <View
+        onLayout={onLayout}
         className="absolute"
         style={{
           left: percent(-x / w),
@@ -46,7 +62,7 @@ export function FramedPhoto({ frame, aspect, detailed, children, testID }: Props
         }}
       >
         <Thumbnail path={frame.thumbPath} className="flex-1">
-          {detailed && frame.picturePath && <Picture path={frame.picturePath} contentFit="cover" />}
+          {fullPath && <FullPicture key={fullPath} path={fullPath} />}
         </Thumbnail>
       </View>
       {children}

@@ -59,7 +59,7 @@ export function AnnouncementSettings() {
       <StepperRow
         {...BEAT_MARGIN}
         testID="settings.margin"
-        icon="trophy"
+        icon="award"
         label={t('settings.margin')}
         value={beatMargin}
         onChange={(points) => update({ beatMargin: points })}

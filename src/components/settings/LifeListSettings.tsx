@@ -11,7 +11,7 @@ export function LifeListSettings() {
     <SectionCard title={t('lifeList.title')}>
       <ListRow
         testID="settings.seenBefore"
-        icon="binoculars"
+        icon="tasks"
         label={t('seenBefore.bring')}
         detail={count ? t('seenBefore.count', { count }) : t('seenBefore.bringDetail')}
         onPress={() => navigation.navigate('SeenBefore')}

@@ -33,7 +33,7 @@ export function SpeciesHero({ species, onOpen }: Props) {
         aria-label={t('species.openCover')}
         onPress={() => onOpen(cover)}
       >
-        <FramedPhoto frame={cover} aspect={4 / 3} detailed />
+        <FramedPhoto frame={cover} aspect={4 / 3} />
       </Touchable>
       <View testID="species.names" className="px-4 py-3">
         <Text role="heading" variant="title">
@@ -51,7 +51,7 @@ export function SpeciesHero({ species, onOpen }: Props) {
             ) : (
               <Pill icon="ban" label={t('lifeList.dismissed')} />
             )}
-            {species.seenBefore && <Pill icon="binoculars" label={t('seenBefore.title')} />}
+            {species.seenBefore && <Pill icon="tasks" label={t('seenBefore.title')} />}
           </View>
         )}
       </View>

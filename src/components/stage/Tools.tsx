@@ -50,12 +50,14 @@ type Props = {
   zoom: Zoom;
   xray: boolean;
   onXray(on: boolean): void;
+  /** Dims the tools that need one. */
+  noBird?: boolean;
   children?: ReactNode;
   testID: string;
 };
 
 /** The zoom modes and the overlays. */
-export function Tools({ zoom, xray, onXray, children, testID }: Props) {
+export function Tools({ zoom, xray, onXray, noBird, children, testID }: Props) {
   const dispatch = useAppDispatch();
   const focusPoint = useAppSelector((state) => state.viewer.focusPoint);
   return (
@@ -63,7 +65,11 @@ export function Tools({ zoom, xray, onXray, children, testID }: Props) {
       <Segments
         testID={`${testID}.zoom`}
         label={t('viewer.zoom')}
-        options={ZOOM_MODES.map((value) => ({ value, label: t(`viewer.zoom.${value}`) }))}
+        options={ZOOM_MODES.map((value) => ({
+          value,
+          label: t(`viewer.zoom.${value}`),
+          disabled: noBird && value !== 'full',
+        }))}
         value={zoom.mode}
         onChange={zoom.setMode}
         className="mr-1 flex-1"
@@ -73,6 +79,7 @@ export function Tools({ zoom, xray, onXray, children, testID }: Props) {
         icon="eye"
         label={t('viewer.xray')}
         on={xray}
+        disabled={noBird}
         onPress={() => onXray(!xray)}
       />
       <Tool

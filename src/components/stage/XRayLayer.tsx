@@ -12,7 +12,8 @@ import type { FocusMap } from '@/types/detection';
 import { Layer, WHOLE } from './Layer';
 
 const SHADE = 0.6;
-const TINT = 0.24;
+/** Faint, so that feathers can be judged through it. Lines tell the bands apart. */
+const TINT = 0.11;
 /** As a share of the map's width. */
 const LINE = 0.006;
 const STRETCHED = { width: '100%', height: '100%', preserveAspectRatio: 'none' };
@@ -72,6 +73,16 @@ function XRay({ map, placement }: { map: FocusMap; placement: Placement }) {
             <Path d={lit} fill={focusColors.soft} />
             {bands.map(({ name, path }) => (
               <Path key={name} d={path} fill={focusColors[name]} />
+            ))}
+          </G>
+          <G
+            opacity={0.8}
+            clipPath={`url(#lit${id})`}
+            fill="none"
+            strokeWidth={edge.strokeWidth / 2}
+          >
+            {bands.map(({ name, path }) => (
+              <Path key={name} d={path} stroke={focusColors[name === 'fair' ? 'soft' : name]} />
             ))}
           </G>
           <Path {...edge} stroke={focusColors.soft} strokeWidth={0.8 * edge.strokeWidth} />

@@ -15,7 +15,7 @@ export function XRayLegend() {
             className="h-2.5 w-2.5 rounded-full"
             style={{ backgroundColor: focusColors[band] }}
           />
-          <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.15}>
             {t(`viewer.band.${band}`)}
           </Text>
         </View>

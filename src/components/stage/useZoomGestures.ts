@@ -2,14 +2,13 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
+import { COAST_S, DOUBLE_TAP_MS, TAP_SLOP } from '@/components/kit/touch';
 import type { Zoom } from '@/hooks/useZoom';
 import { isNudged, limitNudge, pointUnder, scaleAbout, type Placement } from '@/rules/zoom';
 import type { Point } from '@/types/geometry';
 
 export const GLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
-/** A released drag runs on for as far as this many seconds would take it. */
-export const COAST_S = 0.12;
+
 const DOUBLE_TAP_SCALE = 4;
 
 /** Worklets that turn the page. */

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/kit/Button';
 import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
-import { Footer, Page } from '@/components/kit/Screen';
+import { Page } from '@/components/kit/Screen';
 import { useTripSpecies } from '@/hooks/useTripSpecies';
-import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import { nextToCull } from '@/rules/cullOrder';
 import type { TripSpecies, TripSummary } from '@/types/journal';
@@ -15,6 +13,7 @@ import type { PhotoFilter } from '@/types/photoFilter';
 import { BirdGroupCard } from './BirdGroupCard';
 import { BirdGroupMenu } from './BirdGroupMenu';
 import { BirdlessGroups } from './BirdlessGroups';
+import { BirdsFooter } from './BirdsFooter';
 import { EmptyTrip } from './EmptyTrip';
 import { TripOverview } from './TripOverview';
 
@@ -51,16 +50,7 @@ function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies
           </View>
         )}
       />
-      {next && (
-        <Footer>
-          <Button
-            testID="birds.cull"
-            size="main"
-            label={t('trip.cullBirds')}
-            onPress={() => cull(next)}
-          />
-        </Footer>
-      )}
+      <BirdsFooter summary={summary} onCull={next && (() => cull(next))} />
       {menuGroup && (
         <BirdGroupMenu
           tripId={tripId}

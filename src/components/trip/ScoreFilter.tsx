@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
 import { Chip } from '@/components/kit/Chip';
+import { Segments } from '@/components/kit/Segments';
 import { Sheet } from '@/components/kit/Sheet';
 import { StepperRow } from '@/components/kit/StepperRow';
 import { t } from '@/i18n/t';
 
-const USUAL_SCORES = [50, 60, 70, 80, 90];
+const USUAL_SCORES = [0, 50, 60, 70, 80, 90];
 
 type Props = { minScore: number | undefined; onChange(minScore: number | undefined): void };
 
@@ -35,17 +35,16 @@ export function ScoreFilter({ minScore, onChange }: Props) {
           title={t('trip.filter.scoreTitle')}
           footer={<Button testID="filter.score.done" label={t('common.done')} onPress={close} />}
         >
-          <View className="flex-row flex-wrap gap-x-2">
-            {[undefined, ...USUAL_SCORES].map((score) => (
-              <Chip
-                key={score ?? 'any'}
-                testID={`filter.score.${score ?? 'any'}`}
-                label={score ? `≥ ${score}` : t('trip.filter.anyScore')}
-                selected={score === minScore}
-                onPress={() => choose(score)}
-              />
-            ))}
-          </View>
+          <Segments
+            testID="filter.from"
+            label={t('trip.filter.scoreTitle')}
+            options={USUAL_SCORES.map((value) => ({
+              value,
+              label: value ? `${value}` : t('trip.filter.anyScore'),
+            }))}
+            value={minScore ?? 0}
+            onChange={(score) => choose(score || undefined)}
+          />
           <StepperRow
             flush
             testID="filter.score.exact"

@@ -7,6 +7,7 @@ import { RowCard } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
 import { closing, Sheet } from '@/components/kit/Sheet';
 import { useDeleteTrip } from '@/hooks/useDeleteTrip';
+import { useRemoveDemo } from '@/hooks/useDemo';
 import { usePickBest } from '@/hooks/usePickBest';
 import { useScoreAgain } from '@/hooks/useScoreAgain';
 import { useTripControls } from '@/hooks/useTripControls';
@@ -24,6 +25,7 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
   const pickBest = usePickBest();
   const scoreAgain = useScoreAgain(summary);
   const remove = useDeleteTrip();
+  const removeDemo = useRemoveDemo();
 
   const closeAnd = closing(onClose);
 
@@ -95,9 +97,9 @@ export function TripMenu({ summary, onClose }: { summary: TripSummary; onClose()
           testID="tripMenu.delete"
           icon="trash-alt"
           tone="error"
-          label={t('journal.delete')}
+          label={t(trip.isDemo ? 'demo.remove' : 'journal.delete')}
           right={null}
-          onPress={closeAnd(() => remove.run(trip))}
+          onPress={closeAnd(() => (trip.isDemo ? removeDemo.run(trip.id) : remove.run(trip)))}
         />
       </RowCard>
     </Sheet>

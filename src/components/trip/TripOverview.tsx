@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
 import { DemoNote } from '@/components/demo/DemoNote';
-import { ExportButton } from '@/components/export/ExportButton';
 import { TripOffers } from '@/components/filing/TripOffers';
 import { TripPills } from '@/components/journal/TripPills';
 import { tripWhen } from '@/components/journal/tripWords';
 import { Button } from '@/components/kit/Button';
 import { CountTile } from '@/components/kit/CountTile';
-import { Text } from '@/components/kit/Text';
+import { Facts } from '@/components/kit/Facts';
 import { useTripControls } from '@/hooks/useTripControls';
 import { t } from '@/i18n/t';
 import type { TripSummary } from '@/types/journal';
@@ -22,9 +21,7 @@ export function TripOverview({ summary, onShowPhotos }: Props) {
   return (
     <View className="gap-2.5 pb-2">
       <View className="flex-row flex-wrap items-center justify-between gap-1.5">
-        <Text testID="trip.when" variant="detail" tone="soft">
-          {tripWhen(trip)}
-        </Text>
+        <Facts testID="trip.when">{tripWhen(trip)}</Facts>
         <TripPills summary={summary} />
       </View>
       {photos > 0 && (
@@ -44,22 +41,17 @@ export function TripOverview({ summary, onShowPhotos }: Props) {
           />
         </View>
       )}
-      <View className="flex-row gap-2">
-        {trip.state !== 'ended' && (
-          <Button
-            testID="trip.end"
-            variant="outlined"
-            icon="stop"
-            label={t('field.endTrip')}
-            busy={end.busy}
-            onPress={end.run}
-            className="flex-1"
-          />
-        )}
-        {photos > 0 && <ExportButton summary={summary} className="flex-1" />}
-      </View>
-      <TripOffers trip={trip} />
-      {trip.isDemo && <DemoNote tripId={trip.id} />}
+      {trip.state !== 'ended' && (
+        <Button
+          testID="trip.end"
+          variant="outlined"
+          icon="stop"
+          label={t('field.endTrip')}
+          busy={end.busy}
+          onPress={end.run}
+        />
+      )}
+      {trip.isDemo ? <DemoNote tripId={trip.id} /> : <TripOffers tripId={trip.id} />}
     </View>
   );
 }

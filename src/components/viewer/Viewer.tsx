@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { DemoCredit } from '@/components/demo/DemoCredit';
 import { passThrough } from '@/components/kit/touch';
 import { Stage } from '@/components/stage/Darkroom';
 import { Tool, Tools } from '@/components/stage/Tools';
@@ -24,7 +25,6 @@ import { RenameBird } from './RenameBird';
 import { ScoreSheet } from './ScoreSheet';
 import { ViewerHeader, type ViewerSheet } from './ViewerHeader';
 import { ViewerMenu } from './ViewerMenu';
-import { XRayVerdict } from './XRayVerdict';
 
 /** Whatever differs from frame to frame floats over the stage, so that the picture never shifts. */
 export function Viewer({ ids, filter, photoId }: Routes['Viewer'] & { ids: string[] }) {
@@ -50,7 +50,7 @@ export function Viewer({ ids, filter, photoId }: Routes['Viewer'] & { ids: strin
 
   return (
     <>
-      <ViewerHeader photo={photo} bird={bird} onOpen={setSheet} />
+      <ViewerHeader photo={photo} bird={bird} xray={xray} onOpen={setSheet} />
       <View className="flex-1">
         <Stage testID="viewer.stage">
           {(stage) => (
@@ -70,14 +70,14 @@ export function Viewer({ ids, filter, photoId }: Routes['Viewer'] & { ids: strin
             <FramePills photo={photo} bird={bird} isBest={best?.id === photo.id} onBird={choose} />
           )}
           <View className="flex-1 justify-end gap-1" style={passThrough.box}>
-            {xray && bird && <XRayVerdict bird={bird} burst={burst} />}
-            {photo && <FrameNotes photo={photo} bird={bird} />}
+            {photo && <FrameNotes {...{ photo, bird, burst, xray }} />}
+            {photo && <DemoCredit photo={photo} />}
             <PlaceRow culling={culling} burst={burst} />
           </View>
         </View>
       </View>
       <View className="gap-1.5 bg-header px-2 py-1.5">
-        <Tools testID="viewer" zoom={zoom} xray={xray} onXray={setXray}>
+        <Tools testID="viewer" noBird={!bird} zoom={zoom} xray={xray} onXray={setXray}>
           <Tool
             testID="viewer.compare"
             icon="th-large"

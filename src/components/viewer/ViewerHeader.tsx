@@ -6,6 +6,7 @@ import { Score } from '@/components/kit/Score';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
 import { TopBar } from '@/components/stage/Darkroom';
+import { XRayLegend } from '@/components/stage/XRayLegend';
 import { photoTitle } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
 import type { Detection, Photo } from '@/types/photo';
@@ -14,9 +15,14 @@ import { exposureLine } from './viewerWords';
 
 export type ViewerSheet = 'menu' | 'score' | 'rename';
 
-type Props = { photo: Photo | null; bird: Detection | null; onOpen(sheet: ViewerSheet): void };
+type Props = {
+  photo: Photo | null;
+  bird: Detection | null;
+  xray: boolean;
+  onOpen(sheet: ViewerSheet): void;
+};
 
-export function ViewerHeader({ photo, bird, onOpen }: Props) {
+export function ViewerHeader({ photo, bird, xray, onOpen }: Props) {
   if (!photo) return <TopBar />;
   return (
     <TopBar>
@@ -38,9 +44,13 @@ export function ViewerHeader({ photo, bird, onOpen }: Props) {
           </Text>
           {bird && <Icon name="pen" size={11} tone="soft" />}
         </View>
-        <Text variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {exposureLine(photo)}
-        </Text>
+        {xray && bird ? (
+          <XRayLegend />
+        ) : (
+          <Text variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {exposureLine(photo)}
+          </Text>
+        )}
       </Touchable>
       {bird && (
         <Touchable
@@ -54,7 +64,7 @@ export function ViewerHeader({ photo, bird, onOpen }: Props) {
       )}
       <IconButton
         testID="viewer.menu"
-        icon="ellipsis-v"
+        icon="ellipsis-h"
         label={t('viewer.more')}
         onPress={() => onOpen('menu')}
       />

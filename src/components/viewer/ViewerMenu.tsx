@@ -71,7 +71,7 @@ export function ViewerMenu({ photo, bird, burst, culling, onRename, onClose }: P
             {burst && (
               <ListRow
                 testID="viewerMenu.burst"
-                icon="layer-group"
+                icon="clone"
                 label={t('bursts.inThisBurst')}
                 {...doing(() => culling.pickBest(id, burst))}
               />
@@ -86,7 +86,7 @@ export function ViewerMenu({ photo, bird, burst, culling, onRename, onClose }: P
             )}
             <ListRow
               testID="viewerMenu.trip"
-              icon="book"
+              icon="book-open"
               label={t('bursts.inTrip')}
               {...doing(() => marks.pickBest(id, { tripId }))}
             />

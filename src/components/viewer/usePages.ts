@@ -2,7 +2,8 @@ import { useLayoutEffect } from 'react';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { COAST_S, GLIDE, type Pages } from '@/components/stage/useZoomGestures';
+import { COAST_S } from '@/components/kit/touch';
+import { GLIDE, type Pages } from '@/components/stage/useZoomGestures';
 
 /** The share of its width that a page must travel to turn. */
 const TURNS_AT = 0.25;

@@ -1,5 +1,8 @@
-import { formatExactTime, formatShutter, joinFacts } from '@/i18n/format';
+import { formatExactTime, formatPercent, formatShutter, joinFacts } from '@/i18n/format';
 import { t } from '@/i18n/t';
+import { focusVerdict, separationVerdict } from '@/rules/xray';
+import type { Burst } from '@/types/culling';
+import type { FocusMap } from '@/types/detection';
 import type { Detection, Photo } from '@/types/photo';
 
 /** The exposure, or the time for a file that has none. */
@@ -30,4 +33,21 @@ export function whySoft({ shutterS, focusPoint }: Photo, bird: Detection) {
   }
   const wasOnHead = focusPoint && bird.headBox;
   return { title, detail: t(wasOnHead ? 'viewer.why.neither' : 'viewer.why.notShutter', { used }) };
+}
+
+function standsOut(separation: number, { members }: Burst): string {
+  const most = Math.max(separation, ...members.map(({ bird }) => bird.separation ?? 0));
+  const [own, best] = [formatPercent(separation), formatPercent(most)];
+  const verdict = t(`viewer.separation.${separationVerdict(separation)}`);
+  return own === best
+    ? t('viewer.separationBest', { verdict, own })
+    : t('viewer.separation', { verdict, own, best });
+}
+
+export function xrayVerdict(bird: Detection, map: FocusMap | null, burst: Burst | null) {
+  const { separation, taxonId } = bird;
+  return {
+    title: t(`viewer.focus.${focusVerdict(bird, map)}`),
+    detail: burst?.taxonId === taxonId && separation !== null ? standsOut(separation, burst) : null,
+  };
 }

@@ -12,9 +12,9 @@ export const about = {
   'privacy.location': 'Location is optional',
   'privacy.location.detail':
     'Your route is recorded only during a trip, and stays on this phone. Between trips, one position shows you the light.',
-  'privacy.network': 'Only two downloads',
+  'privacy.network': 'Downloads only when you ask',
   'privacy.network.detail':
-    'Pinfeather fetches the models and a newer species list when you ask. Like any website, the download server sees your internet address.',
+    'Pinfeather fetches only the models and the species list. Like any website, the download server sees your internet address. On an iPhone, maps are drawn by Apple’s map view, which may contact Apple.',
   'privacy.sharing': 'You choose what leaves',
   'privacy.sharing.detail':
     'Checklists, tracks and backups hold locations. Trip cards and sidecars hold no coordinates.',

@@ -43,7 +43,7 @@ export const backup = {
   previews: 'Photos without their files show as small previews until you import their cards again.',
   confirm: 'Restore',
   replace: 'Replace everything',
-  restored: 'Your backup is restored',
+  restored: 'Your backup is restored.',
   restoreFailed: 'The backup couldn’t be restored. Please try again.',
 
   'step.backingUp': 'Backing up',

@@ -75,5 +75,5 @@ export const camera = {
   'log.empty': 'Nothing yet',
   'log.emptyHelp': 'The log starts when a camera finds this phone.',
   'log.copy': 'Copy log',
-  'log.copied': 'Log copied',
+  'log.copied': 'Log copied.',
 } as const;

@@ -26,6 +26,6 @@ export const cleanUp = {
       '{count} trips have no Picks or Flags yet, so only their covers and firsts keep their files.',
   },
   remove: 'Remove files',
-  freed: 'Freed {size}',
+  freed: 'Freed {size}.',
   failed: 'Not all the files could be removed. Please try again.',
 } as const;

@@ -9,7 +9,7 @@ export const demo = {
   removeTitle: 'Remove the demo?',
   removeMessage:
     'Your own trips and life list stay as they are. You can load the demo again from Settings.',
-  removed: 'Demo removed',
+  removed: 'Demo removed.',
   noteTitle: 'Real photos, a staged morning',
   note: 'Times, route and soft frames are made up. See what to try, and the credits.',
   sheetTitle: 'About this demo',

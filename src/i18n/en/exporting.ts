@@ -20,7 +20,7 @@ export const exporting = {
   'caveat.full': 'In digiKam’s settings, turn on “Read from sidecar files”.',
   zip: { one: 'A zip for {count} photo.', other: 'One zip for all {count} photos.' },
   ratings:
-    'Picks get 5 stars and green, flags 3 stars and yellow, and rejects red. Species become keywords.',
+    'Picks get 5 stars and green, Flags 3 stars and yellow, and Rejects red. Species become keywords.',
   copyTitle: 'Copy them in before you import',
   copy: 'Unzip them beside your photos. They would replace any sidecars that are there already, with the edits that those hold.',
   foldersTitle: 'Some photos have the same name',

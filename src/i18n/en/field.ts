@@ -13,10 +13,11 @@ export const field = {
   startedByPhoto: 'This trip started itself when a photo arrived.',
   lowStorage: 'Only {free} is left. New photos still arrive, but free up space soon.',
   fullStorage: 'Only {free} is left, so new photos stay on the camera. Free up space to get them.',
+  lastTrip: 'Last trip',
   noTripTitle: 'Ready when the birds are',
   noTrip: 'Start a trip to see each shot here.',
   noPhotosTitle: 'Waiting for the first shot',
   noPhotos: 'Photos appear here a moment after your camera sends them.',
   moreBirds: { one: '+{count} bird', other: '+{count} birds' },
-  stillDamaged: 'That file still can’t be read. Send it again from the camera.',
+  stillDamaged: 'That file still can’t be read. Send or import it again.',
 } as const;

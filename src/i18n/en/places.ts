@@ -10,7 +10,7 @@ export const places = {
   save: 'Save place',
   saveFailed: 'The place couldn’t be saved. Please try again.',
   leaveTitle: 'Leave without saving?',
-  leaveMessage: '“{name}” has not been saved yet.',
+  leaveMessage: '“{name}” hasn’t been saved yet.',
   leave: 'Leave',
   choose: 'Field shows the light at the place you choose.',
   here: 'Where I am',

@@ -15,7 +15,7 @@ export const report = {
   'section.lifers': 'Lifers',
   'section.species': 'Species',
   'section.moreSpecies': 'Other species',
-  'section.unnamed': 'Not named for certain',
+  'section.unnamed': 'Not named to species',
   emptyTitle: 'No birds to report yet',
   empty: 'Each species appears here with its best frames once your photos have been named.',
   share: 'Share card',

@@ -31,7 +31,7 @@ export const settings = {
   camera: 'Camera',
   cameraDetail: 'Steps, login and a connection test',
 
-  models: 'Models',
+  models: 'Bird models',
   modelVersion: 'Version {version}',
   modelsReady: 'Ready',
   redownload: 'Download again',
@@ -45,7 +45,7 @@ export const settings = {
   deleteModelsTitle: 'Delete the bird models?',
   deleteModelsMessage:
     'This frees {size}. Your photos keep their names and scores. New photos still arrive, and wait for a score until you download the models again.',
-  modelsDeleted: 'Models deleted',
+  modelsDeleted: 'Models deleted.',
 
   storage: 'Storage',
   'storage.photos': 'Photos',

@@ -28,7 +28,7 @@ export const trip = {
 
   'filter.score': 'Score',
   'filter.scoreTitle': 'Lowest score',
-  'filter.anyScore': 'Any score',
+  'filter.anyScore': 'Any',
   'filter.scoreFrom': 'Score ≥ {score}',
   'filter.atLeast': 'At least',
   'filter.species': 'Species',

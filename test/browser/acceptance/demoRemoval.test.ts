@@ -1,7 +1,7 @@
 import { everything } from '../../demo/traces';
 import { HERON, KINGFISHER } from '../../support/species';
 import { openApp } from '../support/app';
-import { see, seeNo, shown, tap } from '../support/screen';
+import { openSettings, see, seeNo, shown, tap } from '../support/screen';
 
 test('acceptance 12: removing the demo takes its trip away and leaves the life list unchanged', async () => {
   const app = await openApp({
@@ -24,10 +24,8 @@ test('acceptance 12: removing the demo takes its trip away and leaves the life l
     const counts = ['lifeList.row', 'lifer.card'].map((id) => shown(page, id).count());
     expect(await Promise.all(counts)).toEqual([1, 1]);
   }
-  // The tabs behind the one in front keep their headers in the page.
-  const openSettings = () => page.getByRole('button', { name: 'Settings', exact: true }).click();
 
-  await openSettings();
+  await openSettings(page);
   await tap(page, 'demo.open');
   await see(page, 'trip.pill', '7 lifers');
   await tap(page, 'header.back');
@@ -37,7 +35,7 @@ test('acceptance 12: removing the demo takes its trip away and leaves the life l
   await tap(page, 'tab.Journal');
   await see(page, 'journal.list', 'Demo morning');
 
-  await openSettings();
+  await openSettings(page);
   await tap(page, 'demo.remove');
   await tap(page, 'dialog.confirm');
   await seeNo(page, 'demo.remove');

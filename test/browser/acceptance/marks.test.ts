@@ -3,7 +3,7 @@ import { openApp } from '../support/app';
 import { see, seeNo, tap } from '../support/screen';
 import { openViewer } from '../support/viewer';
 
-it('acceptance 6: a frame rejected in the viewer is listed by the Reject filter', async () => {
+test('acceptance 6: a frame rejected in the viewer is listed by the Reject filter', async () => {
   const { page } = await openApp({
     before: (app) => shootBurst(app, [kingfisher(0.61), kingfisher(0.82)]),
   });

@@ -4,7 +4,7 @@ import { openApp } from '../support/app';
 import { see, tap } from '../support/screen';
 import { openViewer } from '../support/viewer';
 
-it('acceptance 5: a soft flight shot at 1/250 s is put down to the shutter', async () => {
+test('acceptance 5: a soft flight shot at 1/250 s is put down to the shutter', async () => {
   const bird = { taxonId: ANY_BIRD_ID, inFlight: true, sharpness: 0.3, catchlight: true };
   const { page } = await openApp({
     before: (app) => app.shoot({ shutterS: 1 / 250, birds: [bird] }),

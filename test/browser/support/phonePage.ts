@@ -4,7 +4,13 @@ import { sharedBrowser } from './chromium';
 
 const PATIENCE_MS = 30_000;
 
-export type PageOptions = { dark?: boolean; width?: number; height?: number; touch?: boolean };
+export type PageOptions = {
+  dark?: boolean;
+  width?: number;
+  height?: number;
+  touch?: boolean;
+  motion?: boolean;
+};
 
 export function webApp(): WebApp {
   const bundlerUrl = process.env.PINFEATHER_BUNDLER_URL;
@@ -12,14 +18,20 @@ export function webApp(): WebApp {
 }
 
 /** A phone-sized page that notes its requests and all that goes wrong in it. */
-export async function openPhonePage({ dark, width = 390, height = 844, touch }: PageOptions) {
+export async function openPhonePage({
+  dark,
+  width = 390,
+  height = 844,
+  touch,
+  motion,
+}: PageOptions) {
   const browser = await sharedBrowser();
   const context = await browser.newContext({
     viewport: { width, height },
     colorScheme: dark ? 'dark' : 'light',
     hasTouch: touch,
     locale: 'en-US',
-    reducedMotion: 'reduce',
+    reducedMotion: motion ? 'no-preference' : 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   context.setDefaultTimeout(PATIENCE_MS);

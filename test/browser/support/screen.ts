@@ -38,3 +38,8 @@ export async function shared(page: Page, testId: string): Promise<{ name: string
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, testId)]);
   return { name: download.suggestedFilename(), path: await download.path() };
 }
+
+/** By role, because the tabs behind the one in front keep their headers in the page. */
+export function openSettings(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'Settings', exact: true }).click();
+}

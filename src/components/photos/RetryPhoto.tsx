@@ -20,8 +20,9 @@ export function RetryPhoto({ photoId }: { photoId: string }) {
   return (
     <Button
       testID="feed.retry"
-      variant="outlined"
+      variant="text"
       size="compact"
+      icon="redo"
       label={t('common.retry')}
       busy={retry.busy}
       onPress={retry.run}
