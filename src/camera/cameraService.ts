@@ -14,8 +14,6 @@ import { keepListening } from './listening';
 /** The phone's address at a camera's last login; empty if the phone could not tell. */
 const ADDRESS_FACT = 'cameraAddress';
 
-export type CameraService = Awaited<ReturnType<typeof createCameraService>>;
-
 export async function createCameraService(context: ServiceContext, intake: UploadIntake) {
   const { ports, db, events } = context;
   const credentials = await loadCredentials(context);
@@ -24,6 +22,8 @@ export async function createCameraService(context: ServiceContext, intake: Uploa
   let knownAddress = await readInstallFact(db, ADDRESS_FACT);
   let activity = initialActivity(knownAddress !== null);
   let announced = '';
+  let cancelAlarm = () => {};
+  context.onClose(() => cancelAlarm());
 
   context.onClose(() => inOrder(async () => undefined));
   const options = { ports, intake, credentials, limits: FTP_LIMITS, report, log: log.add };
@@ -32,7 +32,8 @@ export async function createCameraService(context: ServiceContext, intake: Uploa
 
   function status(): CameraStatus {
     const { lastArrivalAt, problem } = activity;
-    return { state: cameraState(activity), server: listening.state(), lastArrivalAt, problem };
+    const state = cameraState(activity, ports.clock.now());
+    return { state, server: listening.state(), lastArrivalAt, problem };
   }
 
   function announce(): void {
@@ -52,6 +53,8 @@ export async function createCameraService(context: ServiceContext, intake: Uploa
 
   function report(event: FtpEvent): void {
     activity = afterEvent(activity, event, ports.clock.now());
+    cancelAlarm();
+    if (activity.logins > 0) cancelAlarm = ports.clock.alarm(activity.connectedUntil, announce);
     if (event.type === 'loggedIn') inOrder(rememberAddress).catch(ports.onError);
     announce();
   }
@@ -72,7 +75,7 @@ export async function createCameraService(context: ServiceContext, intake: Uploa
       status: async () => status(),
       test: async (): Promise<ConnectionTest> => activity.test,
       async restartTest(): Promise<void> {
-        activity = restartTest(activity);
+        activity = restartTest(activity, ports.clock.now());
         announce();
       },
       log: async () => log.lines(),

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 
+import { CAMERA_SILENCE_MS } from '@/camera/activity';
 import { MINUTE } from '@/utils/time';
 
 import { connectCamera } from '../../dev/camera/testCamera';
@@ -65,6 +66,24 @@ describe('the camera service', () => {
     await api.restartTest();
     expect(await api.test()).toEqual({ reached: false, loggedIn: false, received: null });
     expect((await (await relaunch(app)).core.camera.status()).state).toBe('waiting');
+  });
+
+  test('a login that has fallen silent is waiting, and can still send', async () => {
+    const { app, api, login } = await listening();
+    const camera = await connectCamera(login);
+    await api.login();
+    app.standIns.clock.advance(CAMERA_SILENCE_MS - 1);
+    expect((await api.status()).state).toBe('connected');
+
+    app.events.length = 0;
+    app.standIns.clock.advance(1);
+    expect(app.events).toEqual([{ type: 'changed', topics: ['camera'] }]);
+    await api.restartTest();
+    expect([(await api.status()).state, (await api.test()).loggedIn]).toEqual(['waiting', false]);
+
+    await camera.command('NOOP');
+    expect((await api.status()).state).toBe('connected');
+    expect((await camera.upload('IMG_1.JPG', await shot())).code).toBe(226);
   });
 
   test('shows a problem until the camera gets past that step', async () => {

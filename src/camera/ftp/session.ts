@@ -64,6 +64,7 @@ export function startSession(
     }
     log(transcribe(command));
     hooks.onCommand();
+    if (session.loggedIn) report({ type: 'heard' });
     const reply = await dispatch(session, command);
     if (reply !== null) session.reply(reply);
   }

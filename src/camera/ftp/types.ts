@@ -14,7 +14,7 @@ export type Credentials = { user: string; password: string };
 export type UploadIntake = Pick<Intake, 'tempPath' | 'receive' | 'rename'>;
 
 export type FtpEvent =
-  | { type: 'reached' | 'loggedIn' | 'loggedOut' | 'uploadStarted' | 'uploadEnded' }
+  | { type: 'reached' | 'loggedIn' | 'heard' | 'loggedOut' | 'uploadStarted' | 'uploadEnded' }
   | { type: 'received'; name: string }
   | { type: 'problem'; problem: CameraProblem };
 
