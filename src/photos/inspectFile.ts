@@ -28,6 +28,7 @@ function formatOf({ fileType }: PhotoFacts): PhotoFormat {
 
 function faultOf(facts: PhotoFacts | null, size: number): PhotoError | null {
   if (!facts) return size === 0 ? 'empty' : 'unreadable';
+  if (facts.oversized) return 'tooManyPixels';
   if (facts.truncated) return 'truncated';
   return formatOf(facts) === 'raw' && !facts.preview ? 'noPreview' : null;
 }

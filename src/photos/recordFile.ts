@@ -51,7 +51,9 @@ function isMainFile(photo: PhotoRow, file: FileRow | null): boolean {
 /** A later file of an exposure changes nothing, unless the photo still lacks a good picture. */
 function takesOver(photo: PhotoRow, stored: StoredFile, replaces: FileRow | null): boolean {
   const { file, picturePath } = stored;
-  if (photo.analysisState === 'done') return false;
+  // Retry can get a score out of the part of a file that had arrived.
+  if (photo.analysisState === 'done')
+    return isMainFile(photo, replaces) && Boolean(replaces?.truncated);
   if (isMainFile(photo, replaces)) return true;
   if (file.fault || !picturePath) return false;
   if (photo.analysisState === 'failed') return true;
@@ -80,8 +82,12 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
       name: file.name,
       stem: stemOf(file.name),
       filePath: stored.originalPath ?? stored.picturePath ?? '',
-      picturePath: stored.picturePath,
+      // With no picture, neither Retry nor the viewer tries to decode it.
+      picturePath: fault === 'tooManyPixels' ? null : stored.picturePath,
       previewBytes: stored.previewBytes,
+      thumbPath: null,
+      width: null,
+      height: null,
       format: file.format,
       takenAt,
       utcOffsetMin,
@@ -119,14 +125,16 @@ export function createRecorder(ports: CorePorts, filing: Filing) {
     const stays = photo.cameraTime === stored.file.cameraTime;
     // A live photo stays one when an import brings its other file, and the other way round.
     const origin = stays && stored.source !== source && { source, arrivedAt, liveGroup };
+    // A photo that is to be analysed again has birds already.
     const save = (placement: Placement) =>
-      updatePhoto(tx, photo.id, Object.assign(next, describe(stored, placement), origin));
+      revise(tx, [photo.id], () =>
+        updatePhoto(tx, photo.id, Object.assign(next, describe(stored, placement), origin)),
+      );
     if (stays) {
       await save({ ...photo, position: lat === null || lon === null ? null : { lat, lon } });
     } else {
       const shot = { ...shotOf(stored, photo.id), formerTripId: photo.tripId };
-      // A photo that waits to be analysed again has birds already.
-      await filing.place(tx, shot, (placement) => revise(tx, [photo.id], () => save(placement)));
+      await filing.place(tx, shot, save);
     }
     return next;
   }

@@ -21,6 +21,7 @@ export type PhotoError =
   | 'truncated'
   | 'unreadable'
   | 'noPreview'
+  | 'tooManyPixels'
   | 'interrupted'
   | 'analysisFailed'
   | 'notOnPhone';

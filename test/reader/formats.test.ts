@@ -53,8 +53,8 @@ test.each(['jpeg', 'heif', 'nef'] as const)('byte order changes nothing in a %s'
 });
 
 test('a JPEG without metadata is a whole, upright photo', async () => {
-  const { fileType, orientation, truncated, ...rest } = await factsOf(jpeg);
-  expect([fileType, orientation, truncated]).toEqual(['jpeg', 1, false]);
+  const { fileType, orientation, truncated, oversized, ...rest } = await factsOf(jpeg);
+  expect([fileType, orientation, truncated, oversized]).toEqual(['jpeg', 1, false, false]);
   expect(new Set(Object.values(rest))).toEqual(new Set([null]));
 });
 

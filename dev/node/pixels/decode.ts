@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
+import { hasTooManyPixels, MAX_MEGAPIXELS } from '@/rules/storage';
 import type { Size } from '@/types/geometry';
 
 import { NO_TURN, type Turn, turnOf } from './orientation';
@@ -11,8 +12,6 @@ export type Bitmap = { data: Uint8Array; info: Size & { channels: 1 | 2 | 3 | 4 
 /** The pixels as they are stored. Turning the whole frame would cost more than decoding it. */
 export type Decoded = { bitmap: Bitmap; turn: Turn; adobeRgb: boolean };
 
-const MOST_MEGAPIXELS = 200;
-
 /** Oddities that some cameras and phones write into whole, healthy pictures. */
 const HARMLESS_WARNING = /extraneous bytes before marker|Invalid SOS parameters/;
 
@@ -20,8 +19,8 @@ const HARMLESS_WARNING = /extraneous bytes before marker|Invalid SOS parameters/
 const ADOBE_RGB_MARKS = ['010002000400000052303300', '000100020000000452303300'];
 
 function refuseOversize({ width, height }: Size): void {
-  if (width * height > MOST_MEGAPIXELS * 1e6) {
-    throw new Error(`The picture is larger than ${MOST_MEGAPIXELS} megapixels.`);
+  if (hasTooManyPixels({ width, height })) {
+    throw new Error(`The picture is larger than ${MAX_MEGAPIXELS} megapixels.`);
   }
 }
 

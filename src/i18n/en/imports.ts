@@ -124,6 +124,7 @@ export const imports = {
   'error.empty': 'The file is empty.',
   'error.truncated': 'The file is cut short. Import a whole copy to mend it.',
   'error.unreadable': 'The file is damaged, or its picture can’t be read.',
+  'error.tooManyPixels': 'It has more than 200 megapixels. Import a smaller copy.',
   'error.noPreview': 'This RAW holds no preview. Import its JPEG or HEIF too.',
   'error.interrupted': 'The app closed each time it came to this file.',
   'error.analysisFailed': 'It was imported, but couldn’t be scored. Retry it in its trip.',

@@ -1,5 +1,7 @@
 import type { ByteRange } from '@/ports/files';
+import { hasTooManyPixels } from '@/rules/storage';
 import type { Size } from '@/types/geometry';
+import { concatBytes } from '@/utils/bytes';
 
 import { ADOBE, ICC, isKind, readJpegHeader, type Segment } from './jpegHeader';
 import { endOf, RangeReader } from './rangeReader';
@@ -22,7 +24,8 @@ export async function findLargestPreview(
   for (const place of places.filter((found) => found !== null).slice(0, MAX_CANDIDATES)) {
     if (!file.holds(place) || place.length > MAX_PREVIEW_BYTES) continue;
     const header = await readJpegHeader(file, place);
-    if (header?.hasScan && header.size && (!largest || pixels(header.size) > pixels(largest))) {
+    if (!header?.hasScan || !header.size || hasTooManyPixels(header.size)) continue;
+    if (!largest || pixels(header.size) > pixels(largest)) {
       largest = { offset: place.offset, length: place.length, ...header.size };
     }
   }
@@ -57,16 +60,9 @@ export async function readUprightPreview(
   const header = await readJpegHeader(inMemory, { offset: 0, length: stored.length });
   if (!header?.hasScan || stored.length < preview.length) return null;
 
-  const parts = [
+  return concatBytes([
     startWithOrientation(orientation),
     ...header.segments.filter(isNeededToDecode).map(slice),
     stored.subarray(header.scanOffset),
-  ];
-  const jpeg = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    jpeg.set(part, at);
-    at += part.length;
-  }
-  return jpeg;
+  ]);
 }

@@ -1,4 +1,5 @@
 import type { ByteRange } from '@/ports/files';
+import { hasTooManyPixels } from '@/rules/storage';
 
 import { findLargestPreview } from './embeddedJpeg';
 import { namesEditor, placeFocusPoint } from './focusPoint';
@@ -78,6 +79,7 @@ export async function readPhoto(source: ByteSource): Promise<PhotoFacts | null> 
     orientation,
     focusPoint: focus ? placeFocusPoint(focus, canvas) : null,
     preview,
+    oversized: Boolean(picture && hasTooManyPixels(picture)),
     truncated: layout.truncated || (await endsInsideJpeg(file, makerPreview)),
   };
 }

@@ -10,7 +10,7 @@ import type { PhotoFacts } from './types';
 export type StandardTags = {
   facts: Omit<
     PhotoFacts,
-    'fileType' | 'makerUtcOffsetMin' | 'focusPoint' | 'preview' | 'truncated'
+    'fileType' | 'makerUtcOffsetMin' | 'focusPoint' | 'preview' | 'oversized' | 'truncated'
   >;
   software: string | null;
   /** The picture's size as EXIF states it. */

@@ -31,6 +31,8 @@ export type PhotoFacts = {
   focusPoint: Point | null;
   /** The largest complete embedded JPEG, as stored (unturned). */
   preview: (ByteRange & Size) | null;
+  /** Its header gives the picture more pixels than the app decodes. */
+  oversized: boolean;
   /** The file's own structure points past its end. */
   truncated: boolean;
 };
