@@ -33,9 +33,22 @@ export function createPackAnalyzer(ports: CorePorts, { installed, lineages }: So
     return analyzer;
   }
 
+  /** An update removes the old pack's files, even while they are being loaded. */
+  async function withModels<Result>(
+    work: (analyzer: Analyzer) => Promise<Result>,
+  ): Promise<Result> {
+    const pack = installed();
+    try {
+      return await work(await current());
+    } catch (error) {
+      if (installed() === pack) throw error;
+      return withModels(work);
+    }
+  }
+
   return {
-    analyze: async (photo) => (await current()).analyze(photo),
-    prepare: async () => void (await current()),
+    analyze: (photo) => withModels((analyzer) => analyzer.analyze(photo)),
+    prepare: () => withModels(async () => {}),
     release,
   };
 }

@@ -3,20 +3,23 @@ import {
   claimForAnalysis,
   failPicture,
   findNextPending,
+  listClaimed,
   listNextPictures,
+  putBack,
   resetUnfinished,
 } from '@/db/queue';
 import { findOpenTrip } from '@/db/trips';
 import { waitingState } from '@/photos/recordFile';
 import { saveBirdCrop } from '@/photos/thumbnails';
 import type { Picture } from '@/ports/pixels';
+import { isDiskFull } from '@/rules/storage';
 import type { ServiceContext } from '@/serviceContext';
 import type { Position } from '@/types/geometry';
-import type { PhotoError } from '@/types/photo';
 import { allEnded } from '@/utils/allEnded';
 import { createWorker, type Worker } from '@/utils/worker';
 
 import type { Analyzer } from './analyzer';
+import { cropName, removeStrayCrops } from './crops';
 import { createPictureLoader } from './pictureLoader';
 import { watchForRush } from './rush';
 import type { SaveFindings } from './saveFindings';
@@ -35,8 +38,10 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
   const { analyzer, hasModels, saveFindings, uploadsSoFar } = parts;
   const canAnalyze = () => ports.phone.canAnalyze() && hasModels();
   const pictures = createPictureLoader(ports.pixels);
-  const thumbnailer = createThumbnailer(context, { canAnalyze, onUnreadable });
+  const thumbnailer = createThumbnailer(context, { canAnalyze, fail });
   let knownTripId: string | undefined;
+  /** After a kill or a failed write, a photo may be claimed with nothing working on it. */
+  let mayHaveClaim = true;
 
   async function regionOf({ lat, lon }: PhotoRow): Promise<Position | null> {
     if (lat === null || lon === null || !settings.current().locationOn) return null;
@@ -57,7 +62,11 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     return Promise.all(
       findings.map(async (finding) => {
         const id = ports.random.uuid();
-        return { ...finding, id, cropPath: await saveBirdCrop(picture, finding, id) };
+        return {
+          ...finding,
+          id,
+          cropPath: await saveBirdCrop(picture, finding, cropName(photo.id, id)),
+        };
       }),
     );
   }
@@ -67,18 +76,26 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     await saveFindings({ photoId: photo.id, picture: outlined, birds });
   }
 
-  async function fail(photo: PhotoRow, error: PhotoError): Promise<void> {
+  /** A retried photo that still cannot be opened keeps its first, more exact reason. */
+  async function fail(photo: PhotoRow, error = photo.error ?? 'unreadable'): Promise<void> {
     if (await failPicture(db, photo, error)) events.emit({ type: 'analyzed', photoId: photo.id });
   }
 
-  /** A retried photo that still cannot be opened keeps its first, more exact reason. */
-  function onUnreadable(photo: PhotoRow): Promise<void> {
-    return fail(photo, photo.error ?? 'unreadable');
+  async function releaseClaims(): Promise<void> {
+    for (const id of await listClaimed(db)) await removeStrayCrops(context, id);
+    await resetUnfinished(db, waitingState(ports));
+    mayHaveClaim = false;
   }
 
   async function onFailure(photo: PhotoRow, picture: Picture, error: unknown): Promise<void> {
+    await removeStrayCrops(context, photo.id);
     const modelsWereDeleted = !hasModels();
-    if (modelsWereDeleted) return resetUnfinished(db, waitingState(ports));
+    if (modelsWereDeleted) return putBack(db, photo);
+    if (isDiskFull(await ports.files.freeBytes())) {
+      // Every other photo would fail too, so the queue rests until something changes.
+      await putBack(db, photo);
+      throw error;
+    }
     ports.onError(error);
     await fail(photo, 'analysisFailed');
     // Where making the thumbnail is what failed, that has just been reported.
@@ -94,6 +111,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
   }
 
   async function step(): Promise<boolean> {
+    if (mayHaveClaim) await releaseClaims();
     const photo = canAnalyze() && (await findNextPending(db));
     if (!photo) {
       await pictures.expect([]);
@@ -115,13 +133,16 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
       } finally {
         picture.release();
       }
-    } else await onUnreadable(photo);
+    } else await fail(photo);
     events.changed('photos');
     await rush.giveWay();
     return true;
   }
 
-  const worker = createWorker(step, ports.onError);
+  const worker = createWorker(step, (error) => {
+    mayHaveClaim = true;
+    ports.onError(error);
+  });
   context.onClose(async () => {
     await worker.stop();
     await pictures.expect([]);
@@ -135,10 +156,11 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     idle: () => worker.idle().then(thumbnailer.idle),
     wantThumbnail: thumbnailer.want,
     async start(): Promise<void> {
-      await resetUnfinished(db, waitingState(ports));
+      // A full phone cannot write this, and must open all the same.
+      await releaseClaims().catch(ports.onError);
       knownTripId = (await findOpenTrip(db))?.id;
       for (const { wake } of [worker, thumbnailer]) {
-        events.onChanged(['photos', 'models', 'trips'], wake);
+        events.onChanged(['photos', 'models', 'trips', 'storage'], wake);
         wake();
       }
     },

@@ -3,13 +3,14 @@ import { and, count, desc, eq, gte, inArray, isNotNull, isNull, ne, sql } from '
 import type { AnalysisState, PhotoError } from '@/types/photo';
 
 import type { Db } from './database';
-import type { PhotoRow } from './photos';
+import { isWaiting, type PhotoRow } from './photos';
 import { among, built } from './queryTools';
 import { photos } from './schema/photos';
 
-const MOST_INTERRUPTIONS = 3;
+export const MOST_INTERRUPTIONS = 3;
 
 const isPending = eq(photos.analysisState, 'pending');
+const isClaimed = eq(photos.analysisState, 'analyzing');
 /** The newest live group first, imports last, each in capture order. */
 const queueOrder = [desc(photos.liveGroup), photos.takenAt, photos.stem];
 
@@ -62,12 +63,11 @@ export async function findNextWithoutThumb(db: Db): Promise<PhotoRow | null> {
 }
 
 export async function countWaiting(db: Db): Promise<number> {
-  const row = await db
-    .select({ waiting: count() })
-    .from(photos)
-    .where(inArray(photos.analysisState, ['pending', 'analyzing']))
-    .get();
-  return row?.waiting ?? 0;
+  return db.$count(photos, isWaiting);
+}
+
+export async function listClaimed(db: Db): Promise<string[]> {
+  return (await db.select({ id: photos.id }).from(photos).where(isClaimed)).map(({ id }) => id);
 }
 
 /**
@@ -78,7 +78,7 @@ export async function resetUnfinished(db: Db, analysisState: AnalysisState): Pro
   await db
     .update(photos)
     .set({ analysisState: 'failed', error: 'interrupted' })
-    .where(and(eq(photos.analysisState, 'analyzing'), gte(photos.attempts, MOST_INTERRUPTIONS)));
+    .where(and(isClaimed, gte(photos.attempts, MOST_INTERRUPTIONS)));
   const unfinished: AnalysisState[] = ['pending', 'analyzing', 'unsupported'];
   await db
     .update(photos)
@@ -121,6 +121,14 @@ const claimQuery = built((db) =>
 
 export async function claimForAnalysis(db: Db, photo: PhotoRow): Promise<boolean> {
   return (await claimQuery(db).all(photo)).length > 0;
+}
+
+/** Undoes a claim, so that it does not count as an interruption. */
+export async function putBack(db: Db, { id, attempts }: PhotoRow): Promise<void> {
+  await db
+    .update(photos)
+    .set({ analysisState: 'pending', attempts })
+    .where(and(eq(photos.id, id), isClaimed));
 }
 
 export async function setOutline(

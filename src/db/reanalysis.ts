@@ -23,6 +23,15 @@ export async function requeueTrip(db: Db, tripId: string): Promise<number> {
   return queued.length;
 }
 
+/** They keep their place in the queue. An analysis that is under way is not saved. */
+export async function requeuePhotos(db: Db, ids: string[]): Promise<void> {
+  const hasBegun = sql`+${photos.analysisState} in ('analyzing', 'done')`;
+  await db
+    .update(photos)
+    .set({ analysisState: 'pending', attempts: 0 })
+    .where(and(among(photos.id, ids), hasBegun, isNotNull(photos.picturePath)));
+}
+
 const earlierQuery = built((db) => {
   const photoId = sql.placeholder('photoId');
   const columns = ({ id, bbox, cropPath }: typeof detections | typeof notBirds) => {

@@ -34,9 +34,10 @@ export async function findTrackPosition(
   return (await nearestQuery(db).get({ tripId, at })) ?? null;
 }
 
-async function locate(db: Db, which: SQL | undefined): Promise<void> {
+async function locate(db: Db, which: SQL | undefined): Promise<string[]> {
   const nearest = nearestPoint(photos.tripId, photos.takenAt);
-  await db.run(sql`update photos set (lat, lon) = ${nearest} where ${which}`);
+  const update = sql`update photos set (lat, lon) = ${nearest} where ${which} returning id`;
+  return (await db.values<[string]>(update)).flat();
 }
 
 /** For photos with a new time or trip. Those that carry their own position keep it. */
@@ -44,9 +45,9 @@ export async function relocatePhotos(db: Db, ids: string[]): Promise<void> {
   await locate(db, and(among(photos.id, ids), eq(photos.hasOwnPosition, false)));
 }
 
-/** For photos that came in before the track reached them. */
-export async function locateUnplaced(db: Db, tripId: string, { from, to }: Span): Promise<void> {
-  await locate(
+/** For photos that came in before the track reached them. Gives their ids. */
+export function locateUnplaced(db: Db, tripId: string, { from, to }: Span): Promise<string[]> {
+  return locate(
     db,
     and(eq(photos.tripId, tripId), between(photos.takenAt, from, to), isNull(photos.lat)),
   );

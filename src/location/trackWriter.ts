@@ -1,4 +1,5 @@
 import type { Db } from '@/db/database';
+import { requeuePhotos } from '@/db/reanalysis';
 import { insertTrackPoints, locateUnplaced } from '@/db/trackPoints';
 import { findTrip } from '@/db/trips';
 import { TRACK_REACH_MS } from '@/rules/track';
@@ -20,7 +21,9 @@ async function save(tx: Db, tripId: string, entries: Entry[]): Promise<void> {
     due.map(({ point }) => point),
   );
   for (const { point } of due.filter(({ afterGap }) => afterGap)) {
-    await locateUnplaced(tx, tripId, widened({ from: point.t, to: point.t }, TRACK_REACH_MS));
+    const reach = widened({ from: point.t, to: point.t }, TRACK_REACH_MS);
+    // Their birds were named without a region.
+    await requeuePhotos(tx, await locateUnplaced(tx, tripId, reach));
   }
 }
 

@@ -25,8 +25,8 @@ export function saveThumbnail(picture: Picture, photoId: string): Promise<string
 export function saveBirdCrop(
   picture: Picture,
   { bbox, headBox }: Pick<Finding, 'bbox' | 'headBox'>,
-  detectionId: string,
+  name: string,
 ): Promise<string> {
   const square = squareOnBird(expand(bbox, CROP_MARGIN), headBox, picture);
-  return saveShrunk(picture, square, CROP_SIDE, thumbPath(detectionId));
+  return saveShrunk(picture, square, CROP_SIDE, thumbPath(name));
 }

@@ -1,11 +1,19 @@
-import { leftByKill } from '../support/cleanups';
+import { basename, join } from 'node:path';
+
+import type { CorePorts } from '@/ports/core';
+
+import { filesUnder } from '../imports/support/cards';
+import { leftByKill, scratchFolder } from '../support/cleanups';
 import { MORNING, relaunch, startTestCore, type TestCore } from '../support/testCore';
 import { until } from '../support/until';
 
 const analyzing = (app: TestCore) => until(() => app.standIns.analyzer.seen.length > 0);
 
+/** The first fix would send the first photo through the queue a second time. */
+const NO_LOCATION = { location: { permission: 'denied' } } as const;
+
 test('the newest run of frames is analysed first, each run in capture order', async () => {
-  const app = await startTestCore();
+  const app = await startTestCore(NO_LOCATION);
   app.standIns.analyzer.hold();
   await app.fire({ name: 'first.jpg' });
   await analyzing(app);
@@ -57,7 +65,7 @@ test('a failed analysis fails that photo alone, and Retry runs it again', async 
 });
 
 test('an interrupted analysis is tried again, and the third interruption fails the photo', async () => {
-  const first = await startTestCore();
+  const first = await startTestCore(NO_LOCATION);
   const { standIns } = first;
   standIns.analyzer.hold();
   await first.fire();
@@ -87,6 +95,7 @@ test('a photo that waits behind another gets its thumbnail when a screen asks', 
 test('a backlog is decoded once, with no more pictures open than the port allows', async () => {
   const pictures = { decoded: 0, open: 0, most: 0 };
   const app = await startTestCore({
+    ...NO_LOCATION,
     adaptPorts: (ports) => ({
       ...ports,
       pixels: {
@@ -128,4 +137,48 @@ test('the models load when a trip starts, and never because of a launch', async 
 
   await (await relaunch(app)).idle();
   expect(loads).toBe(1);
+});
+
+test('a picture that ends an old phone at every launch is failed, and the others get thumbnails', async () => {
+  const phone = { canAnalyze: false };
+  let dataDir = scratchFolder();
+  const kills: string[] = [];
+  const adaptPorts = (ports: CorePorts): CorePorts => {
+    const open = (path: string) => {
+      kills.push(leftByKill(dataDir));
+      return ports.pixels.open(path);
+    };
+    return { ...ports, pixels: { ...ports.pixels, open } };
+  };
+  for (let launch = 1; launch <= 3; launch += 1) {
+    const app = await startTestCore({ phone, dataDir, adaptPorts });
+    if (launch === 1) await app.fire();
+    await app.idle();
+    dataDir = kills.pop()!;
+  }
+
+  const app = await startTestCore({ phone, dataDir });
+  await app.fire();
+  expect(await app.photos()).toMatchObject([
+    { analysisState: 'failed', error: 'interrupted' },
+    { analysisState: 'unsupported', thumbPath: expect.any(String) },
+  ]);
+});
+
+test('a kill between a bird’s crop and its row leaves no stray file', async () => {
+  const first = await startTestCore(NO_LOCATION);
+  const { open } = first.ports.pixels;
+  let dataDir = '';
+  jest.spyOn(first.ports.pixels, 'open').mockImplementation(async (path) => {
+    const picture = await open(path);
+    const keepImage = () => void (dataDir = leftByKill(first.dataDir));
+    return { ...picture, saveJpeg: (...what) => picture.saveJpeg(...what).then(keepImage) };
+  });
+  await first.shoot();
+  const thumbs = () => filesUnder(join(dataDir, 'thumbs')).map((path) => basename(path));
+  expect(thumbs()).toHaveLength(2);
+
+  const [photo] = await (await startTestCore({ dataDir, ...NO_LOCATION })).photos();
+  const named = [photo!.thumbPath!, photo!.detections[0]!.cropPath!];
+  expect(thumbs()).toEqual(named.map((path) => basename(path)));
 });

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@/utils/time';
 
 import { MARSH_LOOP } from '../../dev/standIns/route';
+import { HARRIER, OWL, SWAN } from '../support/species';
 import { MORNING, relaunch, startTestCore } from '../support/testCore';
 import { until } from '../support/until';
 
@@ -76,6 +77,31 @@ test('photos up to ten minutes before the first fix get its position', async () 
   app.standIns.clock.advance(10 * MINUTE);
   app.standIns.location.setPosition(MARSH_LOOP[0]);
   expect((await app.photos()).map((photo) => photo.lat)).toEqual([null, MARSH_LOOP[0].lat, 10]);
+});
+
+test('birds named before the first fix, or as it comes, are named again with their region', async () => {
+  const app = await startTestCore({ location: { permission: 'granted', position: null } });
+  const { analyzer, location } = app.standIns;
+  await app.shoot({ name: 'A.JPG', birds: [{ taxonId: HARRIER }] });
+  analyzer.hold();
+  await app.fire({ name: 'B.JPG', birds: [{ taxonId: SWAN }] });
+  await until(() => analyzer.seen.length === 2);
+
+  analyzer.script('A.JPG', [{ taxonId: OWL }]);
+  location.setPosition(MARSH_LOOP[0]);
+  analyzer.release();
+  const photos = await app.photos();
+  expect(photos.map(({ detections }) => detections.map((bird) => bird.taxonId))).toEqual([
+    [OWL],
+    [SWAN],
+  ]);
+  expect(analyzer.seen.map(({ position }) => position)).toEqual([
+    null,
+    null,
+    MARSH_LOOP[0],
+    MARSH_LOOP[0],
+  ]);
+  expect(await app.core.firsts.entry(HARRIER)).toBeNull();
 });
 
 test('a phone that stops reporting is asked for its position', async () => {

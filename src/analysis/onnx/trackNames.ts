@@ -4,7 +4,7 @@ import type { BackOff, Naming } from './backOff';
 import type { SpeciesNamer, SpeciesPrior } from './speciesNamer';
 import type { Followed } from './tracker';
 
-type Evidence = { looks: Float32Array[]; naming: Naming };
+type Evidence = { looks: Float32Array[]; naming: Naming; placed: boolean };
 
 export type TrackNames = (
   photo: AnalyzerPhoto,
@@ -22,11 +22,14 @@ export function createTrackNames(
   async function gather(photo: AnalyzerPhoto, { sighting, trackId }: Followed): Promise<Evidence> {
     const soFar = tracks.get(trackId);
     const confidence = soFar?.naming.candidates[0]?.confidence ?? 0;
-    if (soFar && !namer.wantsAnotherLook(soFar.looks.length, confidence)) return soFar;
+    const placed = photo.position !== null;
+    const isSettled =
+      soFar?.placed === placed && !namer.wantsAnotherLook(soFar.looks.length, confidence);
+    if (isSettled) return soFar;
     const looks = [...(soFar?.looks ?? []), await namer.look(photo.picture, sighting)];
     const { position, dated, takenAt } = photo;
     const expected = prior && position && (await prior(position, dated ? takenAt : null));
-    return { looks, naming: backOff(await namer.rank(looks, expected), sighting.birdness) };
+    return { looks, placed, naming: backOff(await namer.rank(looks, expected), sighting.birdness) };
   }
 
   return async (photo, birds) => {
