@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createCore, type RunningCore } from '@/core';
+import type { RunningCore } from '@/core';
 import { openDatabase, type Db } from '@/db/database';
 import { findOldestUpload } from '@/db/uploads';
 
 import { claimDataFolder, DATABASE_NAME, tryClaimDataFolder } from '../node/dataFolder';
-import { createNodePorts, type NodePortsOptions } from '../node/ports';
+import type { NodePortsOptions } from '../node/ports';
 import { createNodeSql } from '../node/sql';
 
 /** Runs the core for as long as `work` takes. The phone stands at the assumed position, if any. */
@@ -14,6 +14,9 @@ export async function withCore<Result>(
   options: NodePortsOptions,
   work: (running: RunningCore) => Promise<Result>,
 ): Promise<Result> {
+  // Loaded only now, because the verbs that just read would spend half their time on it.
+  const { createCore }: typeof import('@/core') = module.require('@/core');
+  const { createNodePorts }: typeof import('../node/ports') = module.require('../node/ports');
   const { ports } = createNodePorts({
     ...options,
     location: { permission: 'granted', position: options.assumedPosition ?? null },
