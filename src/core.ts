@@ -35,6 +35,7 @@ import { openServiceContext } from '@/serviceContext';
 import { createCleanUpService } from '@/storage/cleanUpService';
 import { createUsageService } from '@/storage/usageService';
 import { createAcceptReview } from '@/taxa/acceptReview';
+import { followLumps } from '@/taxa/followLumps';
 import { createTaxaService } from '@/taxa/taxaService';
 import { createCameraClockService } from '@/trips/cameraClockService';
 import { createFiling } from '@/trips/filing';
@@ -72,7 +73,7 @@ export async function createCore(ports: CorePorts) {
   const queue = createAnalysisQueue(context, {
     analyzer: ports.wrapAnalyzer?.(packAnalyzer) ?? packAnalyzer,
     hasModels: () => models.installed() !== null,
-    saveFindings: createSaveFindings(context, { sweeper, report }),
+    saveFindings: followLumps(context, createSaveFindings(context, { sweeper, report })),
     uploadsSoFar: intake.uploadsSoFar,
   });
 

@@ -65,3 +65,12 @@ export async function listReviews(db: Db): Promise<TaxonReview[]> {
 export async function dismissReview(db: Db, taxonId: number): Promise<void> {
   await db.update(taxonChanges).set({ dismissed: true }).where(eq(taxonChanges.taxonId, taxonId));
 }
+
+/** Each lumped species that the life list has only under its successor, with that successor. */
+export async function listFollowedLumps(db: Db): Promise<Map<number, number>> {
+  const rows = await db.values<[number, number]>(sql`
+    select taxonId, successorIds ->> 0 as successorId from taxonChanges
+    where kind = 'lump' and taxonId not in (select taxonId from lifeEntries)
+      and successorId in (select taxonId from lifeEntries)`);
+  return new Map(rows);
+}

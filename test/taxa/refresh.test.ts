@@ -97,6 +97,19 @@ test('a bird that was seen before stays so through a lump, under its old names a
   expect(await core.lifeList.counts()).toMatchObject({ seenBefore: 2, toPhotograph: 1 });
 });
 
+test('once a lump is followed, the models’ old name makes no second lifer', async () => {
+  const host = await hostList(JSON.stringify(nextYearsList()));
+  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  const nextDuck = async () =>
+    (await shoot({ birds: [{ taxonId: BLACK_DUCK }] })).detections[0]?.taxonId;
+  await core.taxa.refresh();
+  expect(await nextDuck()).toBe(BLACK_DUCK);
+
+  await core.taxa.acceptReview(BLACK_DUCK, 103);
+  expect(await nextDuck()).toBe(103);
+  expect(await core.lifeList.rows()).toMatchObject([{ taxonId: 103 }]);
+});
+
 test('models still find a retired species, and a newer app brings its own list', async () => {
   const host = await hostList(JSON.stringify(nextYearsList()));
   const taxa = await openTaxa({ fileHostUrl: host.url });
