@@ -34,7 +34,7 @@ type Parts = {
 
 /** Works through the pending photos, which SQLite holds, so a restart goes on where it stopped. */
 export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
-  const { ports, db, events, settings } = context;
+  const { ports, db, transact, events, settings } = context;
   const { analyzer, hasModels, saveFindings, uploadsSoFar } = parts;
   const canAnalyze = () => ports.phone.canAnalyze() && hasModels();
   const pictures = createPictureLoader(ports.pixels);
@@ -118,7 +118,7 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
       await (canAnalyze() ? prepareForNewTrip() : analyzer.release());
       return false;
     }
-    if (!(await claimForAnalysis(db, photo))) return true;
+    if (!(await transact((tx) => claimForAnalysis(tx, photo), { redoable: true }))) return true;
 
     const rush = watchForRush(uploadsSoFar);
     const picture = photo.picturePath ? await pictures.open(photo.picturePath) : null;

@@ -13,6 +13,7 @@ import { groupBy } from '@/utils/collections';
 import { DAY, HOUR, MINUTE } from '@/utils/time';
 
 import { noise, noiseJpeg } from '../reader/pictures';
+import { SWAN } from '../support/species';
 import { MORNING, relaunch, startTestCore, type TestCore } from '../support/testCore';
 import { until } from '../support/until';
 import {
@@ -31,6 +32,8 @@ import {
 } from './support/cards';
 
 const BOTH = { pairs: 'both', previewsOnly: false } as const;
+
+const spoken = ({ events }: TestCore) => events.flatMap((e) => (e.type === 'spoken' ? e.text : []));
 
 const snapshot = (card: string) =>
   filesUnder(card).map((path) => [
@@ -228,11 +231,31 @@ test('a live photo is scored while an import waits on a slow card', async () => 
   expect(await app.core.imports.get(id)).toMatchObject({ state: 'running', done: 1 });
 });
 
+test('an import into the open trip waits behind live photos, and then speaks like them', async () => {
+  const app = await startTestCore({ location: { permission: 'denied' } });
+  const { analyzer } = app.standIns;
+  await app.core.settings.update({ announce: true, useSpeaker: true });
+  await app.core.trips.start();
+  analyzer.script('DSC_1001.JPG', [{ taxonId: SWAN }]);
+  analyzer.hold();
+  await startImport(app, writeCard(await series(2)));
+  await until(() => analyzer.seen.length > 0);
+  await app.fire({ name: 'LIVE.JPG', takenAt: MORNING + MINUTE });
+  await until(async () => (await app.core.field.waiting()) === 3);
+
+  analyzer.release();
+  await app.idle();
+  expect(analyzer.seen.map(({ name }) => name)).toEqual([
+    'DSC_1000.JPG',
+    'LIVE.JPG',
+    'DSC_1001.JPG',
+  ]);
+  expect(spoken(app)).toEqual([expect.stringContaining('Mute Swan')]);
+});
+
 test('one line closes an import, after its last photo is analysed, and none follows a relaunch', async () => {
   const app = await startTestCore();
   await app.core.settings.update({ announce: true, useSpeaker: true });
-  const spoken = ({ events }: TestCore) =>
-    events.flatMap((e) => (e.type === 'spoken' ? e.text : []));
   const card = writeCard(await series(3));
   app.standIns.analyzer.hold();
   const id = await startImport(app, card);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { assignBursts } from '@/rules/bursts';
+import { assignBursts, compareInBurst } from '@/rules/bursts';
 
 import { HERON, KINGFISHER } from '../support/species';
 import { MORNING, startTestCore } from '../support/testCore';
@@ -22,6 +22,17 @@ test('an empty or differently named frame does not break a chain', () => {
 test('a frame with two species joins their chains, and two birds alone make no burst', () => {
   expect(burstsOf([0, 1], [50, 2], [100, 1, 2])).toEqual(['f0', 'f0', 'f0']);
   expect(burstsOf([0, 1, 1])).toEqual([null]);
+});
+
+test('a burst ranks by the score formula, then sharpness, then time, with rejects last', () => {
+  const ranked = [
+    { mark: 'none', merit: 71, sharpness: 0.66, takenAt: 4 },
+    { mark: 'none', merit: 70, sharpness: 0.9, takenAt: 3 },
+    { mark: 'none', merit: 70, sharpness: 0.7, takenAt: 1 },
+    { mark: 'pick', merit: 70, sharpness: 0.7, takenAt: 2 },
+    { mark: 'reject', merit: 99, sharpness: 0.99, takenAt: 0 },
+  ] as const;
+  expect([...ranked].reverse().sort(compareInBurst)).toEqual(ranked);
 });
 
 test('stored bursts do not depend on the order in which frames arrive', async () => {

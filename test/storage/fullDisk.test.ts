@@ -117,3 +117,12 @@ test('killed in mid-import, the app opens on a full disk and finishes once there
   expect(await outcomeOf(app, id)).toMatchObject({ state: 'complete', files: { added: 3 } });
   expect(await states(app)).toEqual(['done', 'done', 'done']);
 });
+
+test.each([
+  [1_000_000_000, false],
+  [999_999_999, true],
+])('with %i bytes free, photos arrive and the warning is %s', async (freeBytes, low) => {
+  const { core, shoot } = await startTestCore({ freeBytes });
+  expect(await shoot()).toMatchObject({ analysisState: 'done' });
+  expect((await core.field.checks()).storage).toEqual({ freeBytes, low });
+});

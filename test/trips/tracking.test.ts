@@ -104,6 +104,18 @@ test('birds named before the first fix, or as it comes, are named again with the
   expect(await app.core.firsts.entry(HARRIER)).toBeNull();
 });
 
+test('a photo’s own position gives its region, unless location is off or refused', async () => {
+  const { core, standIns, shoot } = await startTestCore(GRANTED);
+  const position = { lat: 10, lon: 20 };
+  await shoot({ position });
+  await core.settings.update({ locationOn: false });
+  await shoot({ position });
+  standIns.location.setPermission('denied');
+  await core.settings.update({ locationOn: true });
+  await shoot({ position });
+  expect(standIns.analyzer.seen.map((photo) => photo.position)).toEqual([position, null, null]);
+});
+
 test('a phone that stops reporting is asked for its position', async () => {
   const { core, standIns, idle } = await startTestCore(GRANTED);
   jest.spyOn(standIns.location, 'startTracking').mockResolvedValue();
