@@ -1,7 +1,5 @@
 import { and, desc, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
-import { stemOf } from '@/rules/fileNames';
-
 import type { Db } from './database';
 import { readJson } from './jsonRows';
 import { among, built } from './queryTools';
@@ -142,15 +140,12 @@ export async function deleteFile(db: Db, id: string): Promise<void> {
   await db.delete(photoFiles).where(eq(photoFiles.id, id));
 }
 
-export async function renameFile(db: Db, path: string, name: string): Promise<void> {
+/** Gives the id of the file's photo, or null if no file lies there. */
+export async function renameFile(db: Db, path: string, name: string): Promise<string | null> {
   const [file] = await db
     .update(photoFiles)
     .set({ name })
     .where(eq(photoFiles.path, path))
     .returning();
-  if (!file) return;
-  await db
-    .update(photos)
-    .set({ name, stem: stemOf(name) })
-    .where(and(eq(photos.id, file.photoId), eq(photos.filePath, path)));
+  return file?.photoId ?? null;
 }

@@ -1,5 +1,6 @@
 import type { Db } from '@/db/database';
 import { renameFile } from '@/db/photoFiles';
+import { findPhoto, updatePhoto } from '@/db/photos';
 import {
   deleteUpload,
   findOldestUpload,
@@ -7,6 +8,8 @@ import {
   renameUpload,
   type UploadRow,
 } from '@/db/uploads';
+import { revise } from '@/firsts/revise';
+import { stemOf } from '@/rules/fileNames';
 import type { ServiceContext } from '@/serviceContext';
 import { allEnded } from '@/utils/allEnded';
 import { MINUTE } from '@/utils/time';
@@ -24,6 +27,14 @@ export type Upload = {
 };
 
 const RETRY_MS = MINUTE;
+
+async function giveName(tx: Db, path: string, name: string): Promise<void> {
+  await renameUpload(tx, path, name);
+  const photoId = await renameFile(tx, path, name);
+  if (!photoId || (await findPhoto(tx, photoId))?.filePath !== path) return;
+  // Frames with equal times are ordered by their names.
+  await revise(tx, [photoId], () => updatePhoto(tx, photoId, { name, stem: stemOf(name) }));
+}
 
 /** Makes what a camera sends safe at once, and hands it to `add` afterwards. */
 export function createUploads(
@@ -114,12 +125,7 @@ export function createUploads(
 
     /** Some clients upload under a temporary name and give the real one afterwards. */
     async rename(path: string, name: string): Promise<void> {
-      await worker.hold(() =>
-        transact(async (tx) => {
-          await renameUpload(tx, path, name);
-          await renameFile(tx, path, name);
-        }),
-      );
+      await worker.hold(() => transact((tx) => giveName(tx, path, name)));
       events.changed('photos');
     },
   };

@@ -14,9 +14,11 @@ export function splitName(name: string): { base: string; extension: string } {
   return { base: name.slice(0, dot), extension: name.slice(dot + 1) };
 }
 
-/** What a RAW and its JPEG have in common. */
+/** What a RAW and its JPEG have in common, even while one is still named `X.JPG.tmp`. */
 export function stemOf(name: string): string {
-  return splitName(name).base.toUpperCase();
+  const { base } = splitName(name);
+  const isTemporary = !formatByName(name) && formatByName(base);
+  return (isTemporary ? splitName(base).base : base).toUpperCase();
 }
 
 /** What a name claims to be. Hidden files, such as the `._` twins that macOS writes, claim nothing. */

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sampleShot } from '../../dev/samples/shots';
+import { exposure } from '../imports/support/cards';
 import { MORNING, startTestCore, type TestCore } from '../support/testCore';
 
 const shot = (takenAt = MORNING, more = {}) =>
@@ -66,6 +67,14 @@ test.each([0, 1, 100, 3000])(
     expect(storedFiles(app)).toHaveLength(1);
   },
 );
+
+test('a JPEG sent under a temporary name joins its RAW', async () => {
+  const app = await startTestCore();
+  const { jpeg, raw } = await exposure();
+  await app.send('DSC_1.NEF', raw);
+  await app.send('DSC_1.JPG.tmp', jpeg);
+  expect((await app.photos()).map(({ files }) => files.length)).toEqual([2]);
+});
 
 test('a short copy of a file that is already whole adds nothing', async () => {
   const app = await startTestCore();
