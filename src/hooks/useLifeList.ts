@@ -18,3 +18,13 @@ export function usePendingLifers(pageSize: number, taxonId?: number) {
     { pageSize },
   );
 }
+
+/** Its data is the ids of the matching species, best first, or null with nothing to search for. */
+export function useLifeSearch(query: string) {
+  return useCoreQuery(
+    ['lifeList.search', query],
+    async (core) => (query ? core.lifeList.search(query) : null),
+    ['lifeList'],
+    { keepPrevious: true, fleeting: true },
+  );
+}

@@ -1,14 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
-import { Loaded, StaleNote } from '@/components/kit/LoadState';
+import { ErrorState, Loaded, StaleNote } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SearchField } from '@/components/kit/TextField';
 import { Confetti } from '@/components/lifeList/Confetti';
 import { EmptyLifeList } from '@/components/lifeList/EmptyLifeList';
 import { Overview } from '@/components/lifeList/Overview';
-import { SearchResults } from '@/components/lifeList/SearchResults';
 import { SpeciesList } from '@/components/lifeList/SpeciesList';
-import { useLifeCounts, useLifeRows } from '@/hooks/useLifeList';
+import { useLifeCounts, useLifeRows, useLifeSearch } from '@/hooks/useLifeList';
 import { useVerdicts } from '@/hooks/useVerdicts';
 import { t } from '@/i18n/t';
 import type { LifeCounts, LifeRow } from '@/types/lifeList';
@@ -17,7 +16,12 @@ function LifeList({ rows, counts }: { rows: LifeRow[]; counts: LifeCounts }) {
   // In its usual place, a toast's Undo would lie over the next lifer's Confirm.
   const verdicts = useVerdicts({ atTop: true });
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const search = useLifeSearch(useDeferredValue(typed.trim()));
+  const byId = useMemo(() => new Map(rows.map((row) => [row.taxonId, row])), [rows]);
+  const matches = useMemo(
+    () => search.data?.flatMap((id) => byId.get(id) ?? []) ?? null,
+    [search.data, byId],
+  );
 
   if (rows.length === 0) return <EmptyLifeList seenBefore={counts.seenBefore} />;
   return (
@@ -29,10 +33,10 @@ function LifeList({ rows, counts }: { rows: LifeRow[]; counts: LifeCounts }) {
         onChangeText={setTyped}
         className="mx-4 my-3"
       />
-      {query ? (
-        <SearchResults query={query} rows={rows} />
+      {search.isError ? (
+        <ErrorState onRetry={search.refetch} />
       ) : (
-        <SpeciesList rows={rows}>
+        <SpeciesList rows={rows} matches={matches}>
           <Overview counts={counts} verdicts={verdicts} />
         </SpeciesList>
       )}

@@ -52,7 +52,7 @@ export function Comparison({ burst, photoId }: { burst: Burst; photoId: string }
           {xray ? (
             <XRayLegend />
           ) : (
-            <Text variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {t('bursts.comparing', { shown: inOrder.length, count: members.length })}
             </Text>
           )}

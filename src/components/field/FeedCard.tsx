@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/kit/Card';
+import { Facts } from '@/components/kit/Facts';
 import { Icon } from '@/components/kit/Icon';
 import { Appear } from '@/components/kit/motion';
 import { Score } from '@/components/kit/Score';
@@ -64,11 +65,11 @@ function Words({ photo }: { photo: Photo }) {
           {remark}
         </Text>
       )}
-      <Text variant="caption" tone="soft" numberOfLines={1}>
+      <Facts variant="caption" numberOfLines={2}>
         {bird
           ? joinFacts(time, !!photo.shutterS && formatShutter(photo.shutterS))
           : joinFacts(photo.name, time)}
-      </Text>
+      </Facts>
     </View>
   );
 }

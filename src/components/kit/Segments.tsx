@@ -53,7 +53,7 @@ export function Segments<Value extends string | number>({
               <Text
                 variant="label"
                 tone={selected ? 'onAction' : 'ink'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.25}
                 className="text-center"
               >
                 {option.label}

@@ -1,13 +1,14 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InSightContext } from '@/hooks/useIsShown';
 
 import { passThrough } from './touch';
 
-/** Fills its parent. It is drawn when first shown, and then keeps its place behind the other tabs. */
-export function TabPane({ shown, children }: { shown: boolean; children: ReactNode }) {
+type Props = { shown: boolean; children: ReactNode };
+
+function Pane({ shown, children }: Props) {
   const [visited, setVisited] = useState(shown);
   if (shown && !visited) setVisited(true);
   if (!visited) return null;
@@ -23,3 +24,8 @@ export function TabPane({ shown, children }: { shown: boolean; children: ReactNo
     </View>
   );
 }
+
+const staysHidden = (before: Props, after: Props) => !before.shown && !after.shown;
+
+/** Fills its parent. It is drawn when first shown, and then rests in place behind the other tabs. */
+export const TabPane = memo(Pane, staysHidden);

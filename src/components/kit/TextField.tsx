@@ -32,6 +32,7 @@ function Input({ label, invalid, left, right, className, onFocus, onBlur, ...inp
         aria-label={label}
         placeholderTextColor={colors.hint}
         selectionColor={colors.accent}
+        maxFontSizeMultiplier={1.4}
         {...input}
         onFocus={(event) => {
           setFocused(true);

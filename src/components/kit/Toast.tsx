@@ -59,13 +59,18 @@ export function Toast({ message, tone, action, atTop, onDone }: Props) {
           style={{ boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)' }}
         >
           {failed && <Icon name="exclamation-circle" size={16} tone="error" />}
-          <Text variant="detail" maxFontSizeMultiplier={1.3} className="flex-1 py-1.5">
+          <Text
+            variant="detail"
+            maxFontSizeMultiplier={covered ? 1.15 : 1.4}
+            className="flex-1 py-1.5"
+          >
             {message}
           </Text>
           {action && (
             <Button
               testID="toast.action"
               variant="text"
+              size="compact"
               label={action.label}
               onPress={() => {
                 onDone();

@@ -13,13 +13,13 @@ import type { PhotoFilter } from '@/types/photoFilter';
 import { PhotoTile } from './PhotoTile';
 
 const COLUMNS = 3;
-const PAGE = 10 * COLUMNS;
+export const PAGE = 10 * COLUMNS;
 const PAGES_BEHIND = 1;
 const PAGES_AHEAD = 3;
 const AT_ONCE = { minimumViewTime: 0 };
 
 /** Only the pages around the one in view are read, so a refresh costs the same at any depth. */
-function useNearbyFrames(ids: string[], filter: PhotoFilter) {
+function useNearbyFrames(ids: string[], filter: PhotoFilter, firstPage?: Frame[]) {
   const [pageInView, setPageInView] = useState(0);
   const page = Math.min(pageInView, Math.floor(ids.length / PAGE));
   const nearby = ids.slice(Math.max(0, page - PAGES_BEHIND) * PAGE, (page + PAGES_AHEAD) * PAGE);
@@ -29,7 +29,10 @@ function useNearbyFrames(ids: string[], filter: PhotoFilter) {
     ['photos', 'lifeList'],
     { keepPrevious: true, fleeting: true },
   );
-  const frames = useMemo(() => new Map(data?.map((frame) => [frame.id, frame])), [data]);
+  const frames = useMemo(
+    () => new Map([...(data ?? []), ...(firstPage ?? [])].map((frame) => [frame.id, frame])),
+    [data, firstPage],
+  );
   const showFrom = (index: number) => setPageInView(Math.floor(index / PAGE));
   return { frames, isError, refetch, showFrom };
 }
@@ -39,12 +42,14 @@ type Props = Pick<FlashListProps<string>, 'ListHeaderComponent' | 'testID'> & {
   ids: string[];
   /** Says which bird of each photo is shown. */
   filter: PhotoFilter;
+  /** Read along with the ids, so that a new filter shows with no blank tiles in between. */
+  firstPage?: Frame[];
   onPress(frame: Frame): void;
   chosen?: { id: string | null; label: string };
 };
 
-export function PhotoGrid({ ids, filter, onPress, chosen, ...list }: Props) {
-  const { frames, isError, refetch, showFrom } = useNearbyFrames(ids, filter);
+export function PhotoGrid({ ids, filter, firstPage, onPress, chosen, ...list }: Props) {
+  const { frames, isError, refetch, showFrom } = useNearbyFrames(ids, filter, firstPage);
   const grid = useRef<FlashListRef<string>>(null);
   const filterKey = hashKey([filter]);
   useEffect(() => grid.current?.scrollToTop({ animated: false }), [filterKey]);

@@ -50,7 +50,7 @@ type Props = {
   zoom: Zoom;
   xray: boolean;
   onXray(on: boolean): void;
-  /** Dims the tools that need one. */
+  /** X-Ray then has nothing to show. */
   noBird?: boolean;
   children?: ReactNode;
   testID: string;
@@ -65,11 +65,7 @@ export function Tools({ zoom, xray, onXray, noBird, children, testID }: Props) {
       <Segments
         testID={`${testID}.zoom`}
         label={t('viewer.zoom')}
-        options={ZOOM_MODES.map((value) => ({
-          value,
-          label: t(`viewer.zoom.${value}`),
-          disabled: noBird && value !== 'full',
-        }))}
+        options={ZOOM_MODES.map((value) => ({ value, label: t(`viewer.zoom.${value}`) }))}
         value={zoom.mode}
         onChange={zoom.setMode}
         className="mr-1 flex-1"

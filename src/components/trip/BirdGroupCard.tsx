@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/kit/Card';
@@ -47,13 +48,21 @@ function Standing({ group: { first, dismissed } }: { group: TripSpecies }) {
   return first && first.kind !== 'tripFirst' ? <FirstPill {...first} /> : null;
 }
 
-type Props = { group: TripSpecies; onPress(): void; onMenu(): void };
+type Props = {
+  group: TripSpecies;
+  onPress(group: TripSpecies): void;
+  onMenu(group: TripSpecies): void;
+};
 
-export function BirdGroupCard({ group, onPress, onMenu }: Props) {
+export const BirdGroupCard = memo(function BirdGroupCard({ group, onPress, onMenu }: Props) {
   const { taxon, best } = group;
   return (
     <Card flush gold={group.first?.kind === 'lifer'} testID="birds.group">
-      <Touchable testID="birds.open" onPress={() => onPress()} className="flex-row gap-3 p-2 pr-0">
+      <Touchable
+        testID="birds.open"
+        onPress={() => onPress(group)}
+        className="flex-row gap-3 p-2 pr-0"
+      >
         <Thumbnail path={birdThumb(best)} size={80} icon="feather-alt" />
         <View className="flex-1 justify-center gap-1">
           <View>
@@ -73,9 +82,9 @@ export function BirdGroupCard({ group, onPress, onMenu }: Props) {
         icon="ellipsis-h"
         tone="hint"
         label={t('journal.optionsFor', { name: taxon.commonName })}
-        onPress={onMenu}
+        onPress={() => onMenu(group)}
         className="absolute bottom-0 right-1"
       />
     </Card>
   );
-}
+});

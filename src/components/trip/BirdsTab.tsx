@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { List } from '@/components/kit/List';
@@ -25,11 +25,14 @@ function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies
   const tripId = summary.trip.id;
   const next = nextToCull(groups);
 
-  const cull = ({ taxon, firstUnmarkedId }: TripSpecies) =>
-    navigation.navigate('Viewer', {
-      filter: { tripId, taxonId: taxon.id },
-      photoId: firstUnmarkedId ?? undefined,
-    });
+  const cull = useCallback(
+    ({ taxon, firstUnmarkedId }: TripSpecies) =>
+      navigation.navigate('Viewer', {
+        filter: { tripId, taxonId: taxon.id },
+        photoId: firstUnmarkedId ?? undefined,
+      }),
+    [navigation, tripId],
+  );
 
   return (
     <>
@@ -42,11 +45,7 @@ function Groups({ summary, groups, onShowPhotos }: Props & { groups: TripSpecies
         ListFooterComponent={<BirdlessGroups tripId={tripId} headed={groups.length > 0} />}
         renderItem={({ item }) => (
           <View className="py-1">
-            <BirdGroupCard
-              group={item}
-              onPress={() => cull(item)}
-              onMenu={() => setMenuGroup(item)}
-            />
+            <BirdGroupCard group={item} onPress={cull} onMenu={setMenuGroup} />
           </View>
         )}
       />

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { Loaded } from '@/components/kit/LoadState';
 import { Page } from '@/components/kit/Screen';
 import { Text } from '@/components/kit/Text';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PAGE, PhotoGrid } from '@/components/photos/PhotoGrid';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { usePhotoFilter } from '@/hooks/usePhotoFilter';
 import { t } from '@/i18n/t';
@@ -21,9 +21,15 @@ import { PhotoFilters } from './PhotoFilters';
 const narrows = ({ tripId, ...conditions }: PhotoFilter) =>
   Object.values(conditions).some((value) => value !== undefined);
 
-type MatchesProps = { ids: string[]; filter: PhotoFilter; total: number; onClear(): void };
+type MatchesProps = {
+  ids: string[];
+  filter: PhotoFilter;
+  firstPage: Frame[];
+  total: number;
+  onClear(): void;
+};
 
-function Matches({ ids, filter, total, onClear }: MatchesProps) {
+function Matches({ ids, filter, firstPage, total, onClear }: MatchesProps) {
   const navigation = useAppNavigation();
   const open = useCallback(
     (frame: Frame) => navigation.navigate('Viewer', { filter, photoId: frame.id }),
@@ -51,6 +57,7 @@ function Matches({ ids, filter, total, onClear }: MatchesProps) {
       testID="photos.grid"
       ids={ids}
       filter={filter}
+      firstPage={firstPage}
       onPress={open}
       ListHeaderComponent={
         narrows(filter) ? (
@@ -77,8 +84,11 @@ export function PhotosTab({ summary: { trip, photos } }: { summary: TripSummary 
   // The ids come with their filter, since the last ones stay on show while the next load.
   const matches = useCoreQuery(
     ['journal.photoIds', filter, 'with its filter'],
-    async (core) => ({ filter, ids: await core.journal.photoIds(filter) }),
-    ['photos'],
+    async (core) => {
+      const ids = await core.journal.photoIds(filter);
+      return { filter, ids, firstPage: await core.journal.tiles(ids.slice(0, PAGE), filter) };
+    },
+    ['photos', 'lifeList'],
     { keepPrevious: true, fleeting: true },
   );
 
