@@ -129,7 +129,6 @@ export const imports = {
   'error.interrupted': 'The app closed each time it came to this file.',
   'error.analysisFailed': 'It was imported, but couldn’t be scored. Retry it in its trip.',
   'error.notOnPhone': 'Its file isn’t on this phone. Import it again.',
-  'error.notOnPhone': 'Its file isn’t on this phone. Import it again.',
   'error.tooLarge': 'The file is over 1 GB, more than any photo takes.',
   'error.missing': 'The file was no longer there.',
   'error.cannotOpen': 'It couldn’t be opened. Check the connection and import it again.',
