@@ -37,9 +37,10 @@ export function useDeleteTrip() {
 
   return useAction(async (trip: Trip) => {
     const preview = await core.removal.preview(trip.id);
+    const lostImport = preview.stopsImport ? [t('journal.deleteImport')] : [];
     const agreed = await confirm({
       title: t('journal.deleteTitle', { name: tripTitle(trip) }),
-      message: [lostPhotos(preview), ...lostLifers(preview)].join('\n\n'),
+      message: [lostPhotos(preview), ...lostLifers(preview), ...lostImport].join('\n\n'),
       confirmLabel: t('journal.delete'),
       destructive: true,
     });
