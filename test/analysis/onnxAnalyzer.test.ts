@@ -65,9 +65,13 @@ describe('one frame', () => {
     expect(areaOf(bird.headBox ?? bird.bbox)).toBeLessThan(areaOf(bird.bbox) / 2);
   });
 
-  test('a flying bird is in flight', async () => {
-    expect(only(await real.analyze(samplePath('purple-heron'))).inFlight).toBe(true);
-  });
+  test.each(['purple-heron', 'northern-harrier'] as const)(
+    '%s flies, head in view',
+    async (name) => {
+      const bird = only(await real.analyze(samplePath(name)));
+      expect(bird).toMatchObject({ inFlight: true, headHidden: false });
+    },
+  );
 
   test('a squirrel is no bird', async () => {
     expect(await real.analyze(samplePath('no-bird-squirrel'))).toEqual([]);
@@ -93,7 +97,7 @@ describe('one frame', () => {
   test('a stem before the bird is noticed', async () => {
     const path = join(scratchFolder(), 'stem.jpg');
     const stem = `<svg width="1920" height="1080">
-      <path d="M100 1080 Q600 500 1900 250" stroke="#5a4632" stroke-width="44" fill="none"/></svg>`;
+      <path d="M560 1080 Q760 600 700 0" stroke="#5a4632" stroke-width="44" fill="none"/></svg>`;
     await sharp(samplePath('common-kingfisher'))
       .composite([{ input: Buffer.from(stem) }])
       .toFile(path);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { cropRegion, overlap, shareInside, toPixels } from '@/analysis/onnx/regions';
+import { cropRegion, growWhereCut, overlap, shareInside, toPixels } from '@/analysis/onnx/regions';
 
 const part = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const anyBox = fc.record({ x: part(-1, 2), y: part(-1, 2), w: part(0, 3), h: part(0, 3) });
@@ -31,6 +31,12 @@ test('a crop holds the whole bird, and is exactly the pixels that get cut', () =
       expect(toPixels(region, size).h).toBeCloseTo(region.h * size.height);
     }),
   );
+});
+
+test('a box grows only where its crop cut it off, and never out of the picture', () => {
+  const region = { x: 0, y: 0.4, w: 0.5, h: 0.5 };
+  const grown = growWhereCut({ x: 0, y: 0.4, w: 0.4, h: 0.4 }, region);
+  expect(overlap(grown, { x: 0, y: 0.28, w: 0.4, h: 0.52 })).toBeCloseTo(1);
 });
 
 test('overlap is 0 for boxes that are apart or empty', () => {

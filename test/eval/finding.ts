@@ -31,6 +31,11 @@ export const boxes: Section = async (context) => {
       value: headShares[headShares.length >> 1] ?? NaN,
       count: headShares.length,
     },
+    share(
+      'Head called hidden though an eye is marked, cub',
+      cub.filter(({ eye }) => eye),
+      ({ main }) => main?.headHidden ?? false,
+    ),
     share('Exactly one bird, cub', cub, ({ findings }) => findings.length === 1, { label }),
   ];
 };

@@ -7,6 +7,10 @@ export const WHOLE_PICTURE: Box = { x: 0, y: 0, w: 1, h: 1 };
 const CROP_MARGIN = 1.2;
 const NARROWEST_CROP = 0.8;
 
+const TOUCHING = 0.015;
+/** Enough for the neck of a heron whose body alone was found. */
+const GROWTH = 0.3;
+
 export function boxFromEdges([left = 0, top = 0, right = 0, bottom = 0]: Iterable<number>): Box {
   return { x: left, y: top, w: Math.max(0, right - left), h: Math.max(0, bottom - top) };
 }
@@ -64,6 +68,19 @@ export function toPixels(region: Box, { width, height }: Size): Box {
 export function regionAround(centre: Point, w: number, h: number, picture: Size): Box {
   const pixels = toPixels({ x: centre.x - w / 2, y: centre.y - h / 2, w, h }, picture);
   return boxIn({ x: 0, y: 0, w: 1 / picture.width, h: 1 / picture.height }, pixels);
+}
+
+/** Grows a box on each side where it runs out of the region in which it was seen. */
+export function growWhereCut(box: Box, region: Box): Box {
+  const growth = (room: number, length: number) => (room < TOUCHING * length ? GROWTH * length : 0);
+  const [right, bottom] = [box.x + box.w, box.y + box.h];
+  const grown = boxFromEdges([
+    box.x - growth(box.x - region.x, box.w),
+    box.y - growth(box.y - region.y, box.h),
+    right + growth(region.x + region.w - right, box.w),
+    bottom + growth(region.y + region.h - bottom, box.h),
+  ]);
+  return intersect(grown, WHOLE_PICTURE);
 }
 
 /** What to cut out to look at a bird: its box with a margin, and nearly square. */

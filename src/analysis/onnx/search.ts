@@ -4,8 +4,9 @@ import type { Box, Point, Size } from '@/types/geometry';
 
 import type { BirdAnatomy } from './birdAnatomy';
 import type { BirdFinder, Proposal } from './birdFinder';
-import type { Inspector, Sighting } from './inspector';
+import type { Inspector } from './inspector';
 import { enclose, overlap, regionAround, shareInside, WHOLE_PICTURE } from './regions';
+import type { Sighting } from './sighting';
 
 /** Each bird costs a crop pass, so a flock is represented by its clearest members. */
 const MOST_BIRDS = 12;
@@ -54,11 +55,12 @@ export function isSameBird(a: Placed, b: Placed): boolean {
   return overlap(a.box, b.box) > 0.65 || (nested > 0.4 && overlap(a.headBox, b.headBox) > 0.3);
 }
 
-/** A bird on still water has a twin hanging head down straight below it. */
+/** A bird on still water or perched over it has a twin hanging head down straight below. */
 function isReflection(image: Placed, bird: Placed): boolean {
-  const below = { ...bird.box, y: bird.box.y + bird.box.h };
+  const heightsDown = (image.box.y - bird.box.y) / bird.box.h;
+  const inLine = overlap(image.box, { ...bird.box, y: image.box.y }) > 0.55;
   const headDown = !image.headBox || centreOf(image.headBox).y > centreOf(image.box).y;
-  return headDown && overlap(image.box, below) > 0.45;
+  return headDown && inLine && heightsDown > 0.7 && heightsDown < 2;
 }
 
 export type Search = (picture: Picture, focusPoint: Point | null) => Promise<Sighting[]>;

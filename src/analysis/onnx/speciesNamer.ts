@@ -2,7 +2,7 @@ import type { Picture } from '@/ports/pixels';
 import type { Position } from '@/types/geometry';
 import type { Lineage } from '@/types/taxon';
 
-import type { Sighting } from './inspector';
+import type { Sighting } from './sighting';
 
 /** Matched to the taxon list by id, which outlasts a change of name. */
 export type Label = Pick<Lineage, 'id' | 'scientificName'>;

@@ -3,12 +3,15 @@ import { centreOf } from '@/rules/boxes';
 import { BURST_GAP_MS } from '@/rules/bursts';
 import type { Size } from '@/types/geometry';
 
-import type { Inspector, Sighting } from './inspector';
+import type { Inspector } from './inspector';
 import { overlap, regionAround } from './regions';
 import { isSameBird, type Search } from './search';
+import type { Sighting } from './sighting';
 
-/** Two sightings this alike show one bird in one place. See docs/analysis.md. */
-const SAME_APPEARANCE = 0.75;
+/** Blurred, a bird nearly always stays this like itself; a close relative hardly ever gets so far. */
+const SAME_BIRD = 0.75;
+/** A bird that turns looks different, so having stayed in its place counts too. */
+const SAME_PLACE_BONUS = 0.15;
 /** A long burst is searched again now and then, for birds that have flown in. */
 export const FRAMES_BETWEEN_SEARCHES = 10;
 /** A head that seems to change size by less than this has only been measured a little differently. */
@@ -20,8 +23,9 @@ export type Followed = { sighting: Sighting; trackId: string | null };
 
 type Frame = Size & { takenAt: number; birds: Followed[]; sinceSearch: number };
 
-function likeness({ appearance: a }: Sighting, { appearance: b }: Sighting): number {
-  let sum = 0;
+function likeness(now: Sighting, before: Sighting): number {
+  const [a, b] = [now.appearance, before.appearance];
+  let sum = SAME_PLACE_BONUS * overlap(now.box, before.box);
   for (let i = 0; i < a.length; i++) sum += (a[i] ?? 0) * (b[i] ?? 0);
   return sum;
 }
@@ -35,19 +39,14 @@ function carryOn(before: Followed, sighting: Sighting, picture: Size): Followed 
   return { ...before, sighting: { ...sighting, headBox } };
 }
 
-/** Pairs birds with those of the frame before, the most alike and nearest first. */
+/** Pairs birds with those of the frame before, the most alike first. */
 function pairUp(sightings: Sighting[], earlier: Followed[]): Map<Sighting, Followed> {
   const options = sightings
     .flatMap((now) =>
-      earlier.map((before) => ({
-        now,
-        before,
-        alike: likeness(now, before.sighting),
-        near: overlap(now.box, before.sighting.box),
-      })),
+      earlier.map((before) => ({ now, before, alike: likeness(now, before.sighting) })),
     )
-    .filter(({ alike }) => alike >= SAME_APPEARANCE)
-    .sort((a, b) => b.alike + b.near - (a.alike + a.near));
+    .filter(({ alike }) => alike >= SAME_BIRD)
+    .sort((a, b) => b.alike - a.alike);
   const pairs = new Map<Sighting, Followed>();
   const free = new Set(earlier);
   for (const { now, before } of options) {
@@ -73,7 +72,7 @@ export function createTracker(search: Search, inspect: Inspector, newId: () => s
     const birds: Followed[] = [];
     for (const before of frame.birds) {
       const now = await inspect(picture, before.sighting.box, before.sighting);
-      if (!now || likeness(now, before.sighting) < SAME_APPEARANCE) return null;
+      if (!now || likeness(now, before.sighting) < SAME_BIRD) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
       birds.push(carryOn(before, now, picture));
     }
