@@ -2,23 +2,26 @@ import { useState } from 'react';
 
 import { useCore } from '@/context/CoreContext';
 import { useDevice } from '@/context/DeviceContext';
-import { useToast, type ToastOptions } from '@/context/ToastContext';
+import { useToast } from '@/context/ToastContext';
 import { t } from '@/i18n/t';
 import type { LifeRow } from '@/types/lifeList';
 
 import { useAction } from './useAction';
 import { useUndoToast } from './useUndoToast';
 
+/** In its usual place, a toast's Undo would lie over the next lifer's Confirm. */
+const AT_TOP = { atTop: true };
+
 export type Verdicts = ReturnType<typeof useVerdicts>;
 
 /** Confirm and Dismiss with their Undo, and Reopen. `cheers` counts the confirmations made. */
-export function useVerdicts(toastPlace: Pick<ToastOptions, 'atTop'> = {}) {
+export function useVerdicts() {
   const { firsts } = useCore();
   const device = useDevice();
   const toast = useToast();
   const [cheers, setCheers] = useState(0);
   const failed = t('common.saveFailed');
-  const tell = useUndoToast(toastPlace);
+  const tell = useUndoToast(AT_TOP);
 
   function cheer(message: string, taxonIds: number[]): void {
     device.haptic();
@@ -41,7 +44,7 @@ export function useVerdicts(toastPlace: Pick<ToastOptions, 'atTop'> = {}) {
   }, failed);
 
   const reopen = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
-    if (await firsts.reopen(taxonId)) toast(t('lifeList.reopened', { name }), toastPlace);
+    if (await firsts.reopen(taxonId)) toast(t('lifeList.reopened', { name }), AT_TOP);
   }, failed);
 
   return { confirm, confirmAllSure, dismiss, reopen, cheers };

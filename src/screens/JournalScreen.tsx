@@ -6,7 +6,7 @@ import { ImportCards } from '@/components/import/ImportCards';
 import { EmptyJournal } from '@/components/journal/EmptyJournal';
 import { TripCard } from '@/components/journal/TripCard';
 import { List } from '@/components/kit/List';
-import { Loaded, StaleNote } from '@/components/kit/LoadState';
+import { Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SectionHeading } from '@/components/kit/SectionHeading';
 import { TripMenu } from '@/components/trip/TripMenu';
@@ -39,7 +39,6 @@ export function JournalScreen() {
 
   return (
     <Screen testID="journal.screen" scroll={false}>
-      <StaleNote query={trips} className="mx-4 mt-3" />
       <Loaded query={trips}>
         {(summaries) =>
           summaries.length + jobs.length === 0 ? (

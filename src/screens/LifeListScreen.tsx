@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { ErrorState, Loaded, StaleNote } from '@/components/kit/LoadState';
+import { ErrorState, Loaded } from '@/components/kit/LoadState';
 import { Screen } from '@/components/kit/Screen';
 import { SearchField } from '@/components/kit/TextField';
 import { Confetti } from '@/components/lifeList/Confetti';
@@ -13,8 +13,7 @@ import { t } from '@/i18n/t';
 import type { LifeCounts, LifeRow } from '@/types/lifeList';
 
 function LifeList({ rows, counts }: { rows: LifeRow[]; counts: LifeCounts }) {
-  // In its usual place, a toast's Undo would lie over the next lifer's Confirm.
-  const verdicts = useVerdicts({ atTop: true });
+  const verdicts = useVerdicts();
   const [typed, setTyped] = useState('');
   const search = useLifeSearch(useDeferredValue(typed.trim()));
   const byId = useMemo(() => new Map(rows.map((row) => [row.taxonId, row])), [rows]);
@@ -56,7 +55,6 @@ export function LifeListScreen() {
 
   return (
     <Screen testID="lifeList.screen" scroll={false}>
-      <StaleNote query={both} className="mx-4 mt-3" />
       <Loaded query={both}>{(data) => <LifeList {...data} />}</Loaded>
     </Screen>
   );

@@ -98,6 +98,13 @@ it('groups, filters and coaches a trip', async () => {
   await visitViewer('Purple Heron', '1 of 1');
   await tap(shown(page, 'coach.species', 'Purple Heron'), 'coach.slowBar');
   await visitViewer('Purple Heron', '1 of 1');
+
+  const fault = jest.spyOn(core.journal, 'coach').mockRejectedValue(new Error('The disk failed'));
+  await core.marks.set(all.map(({ id }) => ({ photoId: id, mark: 'flag' })));
+  await see(page, 'stale', 'out of date');
+  fault.mockRestore();
+  await tap(page, 'stale.retry');
+  await seeNo(page, 'stale');
 });
 
 it('culls and renames a whole group', async () => {

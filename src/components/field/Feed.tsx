@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/kit/EmptyState';
-import { Loaded, StaleNote } from '@/components/kit/LoadState';
+import { Loaded } from '@/components/kit/LoadState';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
 import { t } from '@/i18n/t';
 
@@ -28,7 +28,6 @@ export function Feed({ tripId }: { tripId: string }) {
           </EmptyState>
         ) : (
           <>
-            <StaleNote query={feed} />
             <View testID="field.feed" className="gap-2">
               {rows.map((row) => (
                 <FeedCard key={row.key} row={row} />

@@ -49,6 +49,7 @@ export function Divider() {
 export function RowCard({ children, ...card }: Props) {
   return (
     <Card {...card} flush>
+      {/* eslint-disable-next-line no-restricted-properties -- React's, not an iterator's */}
       {Children.map(Children.toArray(children), (row, index) => (
         <>
           {index > 0 && <Divider />}

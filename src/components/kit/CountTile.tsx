@@ -36,7 +36,12 @@ export function CountTile({ value, label, onPress, selected, testID }: Props) {
       >
         {typeof value === 'number' ? formatCount(value) : value}
       </Text>
-      <Text variant="caption" tone={selected ? 'onAction' : 'soft'} className="text-center">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        tone={selected ? 'onAction' : 'soft'}
+        className="text-center"
+      >
         {label}
       </Text>
     </Box>

@@ -59,22 +59,20 @@ type LoadedProps<Data> = {
 };
 
 /** Shows a query's data, and until then that it is loading or has failed. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
-  return query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />;
-}
-
-type StaleProps = Pick<LoadedProps<unknown>, 'query'> & { className?: string };
-
-/** Says so when a query still shows its earlier data because a refresh failed. */
-export function StaleNote({ query, className }: StaleProps) {
-  if (!query.isError || query.data === undefined) return null;
+export function Loaded<Data>({ query: { data, isError, refetch }, children }: LoadedProps<Data>) {
+  if (data === undefined) return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
   return (
-    <Note
-      tone="error"
-      message={t('common.refreshFailed')}
-      onRetry={query.refetch}
-      className={className}
-    />
+    <>
+      {isError && (
+        <Note
+          testID="stale"
+          tone="error"
+          message={t('common.refreshFailed')}
+          onRetry={refetch}
+          className="mx-4 my-2"
+        />
+      )}
+      {children(data)}
+    </>
   );
 }

@@ -42,7 +42,7 @@ export function Segments<Value extends string | number>({
             {...(tabs ? { 'aria-selected': selected } : { 'aria-checked': selected })}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-auto py-1"
+            className="min-h-12 shrink grow py-1"
           >
             <View
               className={clsx(

@@ -87,7 +87,8 @@ function SizedMap({
   const zoomBy = (levels: number) => move(limitView({ ...view, zoom: view.zoom + levels }, size));
 
   const pins = pinsAt(view.zoom);
-  const names = namesIn(view, size, pins, onPress);
+  // On a picture of the whole world, a lone town would pass for where the trip was.
+  const names = still && focus.positions.length === 0 ? [] : namesIn(view, size, pins, onPress);
   const shared = { route, onPress, still };
   return (
     <>

@@ -5,7 +5,7 @@ export const photo = {
   noBird: 'No bird found',
   tooSmall: 'Too small to score',
   notClear: 'Not clear enough to score',
-  unsure: 'Not sure of the name',
+  unsure: 'Name not sure',
   possibleLifer: 'Possible lifer',
   firstPhoto: 'First photo',
   'first.lifer': 'Lifer',

@@ -25,7 +25,7 @@ export const viewer = {
   'zoom.head': 'Head',
   focusPoint: 'Focus point',
   focusShort: 'Focus',
-  noFocusPoint: 'No focus point recorded',
+  noFocusPoint: 'No focus point',
 
   xray: 'X-Ray',
   'band.sharp': 'Sharp',
