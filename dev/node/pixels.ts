@@ -49,17 +49,21 @@ function createPicture(decoded: Decoded, files: FilesPort): Picture {
   const { turn, adobeRgb } = decoded;
   const stored = decoded.bitmap.info;
   const overviewScale = OVERVIEW_SIDE / Math.max(stored.width, stored.height);
+  const { w, h } = scaleRegion(wholeOf(stored), overviewScale);
   let held: { full: Bitmap; overview?: Promise<Bitmap> } | null = { full: decoded.bitmap };
+  if (overviewScale < 0.25) {
+    // Begun at once, so that a frame which is decoded ahead is shrunk ahead too.
+    held.overview = cut(held.full, wholeOf(stored), { width: w, height: h }, NO_TURN);
+    held.overview.catch(() => undefined);
+  }
 
   async function view(region: Box, size: Size): Promise<Bitmap> {
     if (!held) throw new Error('The picture has been released.');
     const inFull = storedRegion(region, stored, turn);
     const inOverview = scaleRegion(inFull, overviewScale);
     const { width, height } = turnSize(size, turn);
-    const overviewWillDo = overviewScale < 0.25 && inOverview.w >= width && inOverview.h >= height;
-    if (!overviewWillDo) return cut(held.full, inFull, size, turn);
-    const { w, h } = scaleRegion(wholeOf(stored), overviewScale);
-    held.overview ??= cut(held.full, wholeOf(stored), { width: w, height: h }, NO_TURN);
+    const overviewWillDo = inOverview.w >= width && inOverview.h >= height;
+    if (!held.overview || !overviewWillDo) return cut(held.full, inFull, size, turn);
     return cut(await held.overview, inOverview, size, turn);
   }
 
@@ -86,7 +90,7 @@ export function createNodePixels(files: FilesPort): PixelsPort {
   sharp.cache(false);
   sharp.concurrency(Math.min(availableParallelism(), 4));
   return {
-    open: async (path) => createPicture(await decode(files.nativePath(path)), files),
+    open: async (path) => createPicture(await decode(files, path), files),
     // A JPEG decodes on one core, and takes about three times as long as the models do.
     decodesAhead: Math.min(availableParallelism(), 3),
   };

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
+import type { FilesPort } from '@/ports/files';
 import { hasTooManyPixels, MAX_MEGAPIXELS } from '@/rules/storage';
 import type { Size } from '@/types/geometry';
 
@@ -31,13 +32,13 @@ const isMarkedAdobeRgb = ({ icc, exif }: Metadata) =>
 const hasSrgbProfile = ({ icc }: Metadata) =>
   ['sRGB', 's\0R\0G\0B'].some((name) => icc?.includes(name));
 
-async function decodeWithSharp(bytes: Buffer): Promise<Decoded> {
-  const metadata = await sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata();
+async function decodeWithSharp(nativePath: string): Promise<Decoded> {
+  const metadata = await sharp(nativePath, { limitInputPixels: false, failOn: 'error' }).metadata();
   refuseOversize(metadata);
   // Converting sRGB to sRGB changes nothing and takes several times as long as the decode.
   const ignoreIcc = hasSrgbProfile(metadata);
   const read = (failOn: SharpOptions['failOn']) =>
-    sharp(bytes, { ignoreIcc, failOn }).raw().toBuffer({ resolveWithObject: true });
+    sharp(nativePath, { ignoreIcc, failOn }).raw().toBuffer({ resolveWithObject: true });
   const bitmap = await read('warning').catch((error: Error) => {
     if (!HARMLESS_WARNING.test(error.message)) throw error;
     return read('error');
@@ -65,8 +66,10 @@ async function decodeWithLibheif(bytes: Buffer): Promise<Decoded> {
   }
 }
 
-export async function decode(nativePath: string): Promise<Decoded> {
-  const bytes = await readFile(nativePath);
-  const isHeif = bytes.toString('latin1', 4, 8) === 'ftyp';
-  return isHeif ? decodeWithLibheif(bytes) : decodeWithSharp(bytes);
+/** sharp reads the file itself: `readFile` takes twenty turns of an event loop that models hold up. */
+export async function decode(files: FilesPort, path: string): Promise<Decoded> {
+  const nativePath = files.nativePath(path);
+  const isHeif =
+    new TextDecoder().decode(await files.read(path, { offset: 4, length: 4 })) === 'ftyp';
+  return isHeif ? decodeWithLibheif(await readFile(nativePath)) : decodeWithSharp(nativePath);
 }
