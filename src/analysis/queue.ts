@@ -121,7 +121,11 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     if (!(await transact((tx) => claimForAnalysis(tx, photo), { redoable: true }))) return true;
 
     const rush = watchForRush(uploadsSoFar);
-    const picture = photo.picturePath ? await pictures.open(photo.picturePath) : null;
+    const [picture] = await Promise.all([
+      photo.picturePath ? pictures.open(photo.picturePath) : null,
+      // Models that fail to load do so again in the analysis, which reports it.
+      analyzer.prepare?.().catch(() => undefined),
+    ]);
     if (picture) {
       try {
         // A photo that was cut off before goes alone, so that it is never blamed for another.
