@@ -60,7 +60,7 @@ export const SCENES: Scene[] = [
         takes: [
           { motion: [2.6, 70], shows: 'slowShutter' },
           { motion: [1.1, 80], mark: 'flag' },
-          { motion: [2.9, 115], shows: 'slowShutter', mark: 'reject' },
+          { motion: [3.8, 115], shows: 'slowShutter', mark: 'reject' },
         ],
       },
     ],
