@@ -1,9 +1,9 @@
 import type { Db } from '@/db/database';
 import { deleteDetections, listEarlierFindings, requeueTrip } from '@/db/reanalysis';
+import { overlap } from '@/rules/boxes';
 import type { ServiceContext } from '@/serviceContext';
 
 import type { FoundBird } from './judge';
-import { overlap } from './onnx/regions';
 
 /** Boxes from two analyses that share this much of their area show the same thing. */
 const SAME_THING = 0.3;

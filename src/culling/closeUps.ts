@@ -1,6 +1,6 @@
-import { toPixels } from '@/analysis/onnx/regions';
 import { findPhoto, listWithPicture } from '@/db/photos';
 import { saveShrunk } from '@/photos/thumbnails';
+import { toPixels } from '@/rules/boxes';
 import { CLOSE_UP_SIDE } from '@/rules/zoom';
 import type { ServiceContext } from '@/serviceContext';
 import type { CloseUpRequest } from '@/types/culling';

@@ -4,9 +4,8 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { createOnnxAnalyzer } from '@/analysis/onnx/onnxAnalyzer';
-import { overlap, shareInside } from '@/analysis/onnx/regions';
 import { FRAMES_BETWEEN_SEARCHES } from '@/analysis/onnx/tracker';
-import { areaOf, contains } from '@/rules/boxes';
+import { areaOf, contains, overlap, shareInside } from '@/rules/boxes';
 import type { Finding } from '@/types/detection';
 
 import { STARTER_PACK_DIR } from '../../dev/node/pack';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { cropRegion, growWhereCut, overlap, shareInside, toPixels } from '@/analysis/onnx/regions';
+import { cropRegion, growWhereCut } from '@/analysis/onnx/regions';
+import { overlap, shareInside, toPixels } from '@/rules/boxes';
 
 const part = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const anyBox = fc.record({ x: part(-1, 2), y: part(-1, 2), w: part(0, 3), h: part(0, 3) });

@@ -1,5 +1,4 @@
-import { overlap } from '@/analysis/onnx/regions';
-import { areaOf, contains } from '@/rules/boxes';
+import { areaOf, contains, overlap } from '@/rules/boxes';
 import { scoreOf } from '@/rules/score';
 
 import { type AnalysedPhoto, analyseSets, keyOf } from './photoSets';

@@ -1,7 +1,7 @@
 import { rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { shareInside } from '@/analysis/onnx/regions';
+import { shareInside } from '@/rules/boxes';
 import { isSure } from '@/rules/score';
 
 import { startFileHost } from '../../dev/fileHost/fileHost';

@@ -1,7 +1,6 @@
 import type { Picture } from '@/ports/pixels';
+import { boxFromEdges, boxIn } from '@/rules/boxes';
 import type { Box } from '@/types/geometry';
-
-import { boxFromEdges, boxIn } from './regions';
 
 const CLEAR_SCORE = 0.35;
 const FAINT_SCORE = 0.1;

@@ -1,10 +1,10 @@
 import type { Picture } from '@/ports/pixels';
-import { expand } from '@/rules/boxes';
+import { expand, overlap, shareInside } from '@/rules/boxes';
 import type { Box, Size } from '@/types/geometry';
 
 import { openBackbone } from './backbone';
 import type { PackModels } from './packModels';
-import { cropRegion, growWhereCut, overlap, shareInside } from './regions';
+import { cropRegion, growWhereCut } from './regions';
 import { LIKELY, readSighting, type Sighting } from './sighting';
 
 const CROP_SIZE: Size = { width: 224, height: 224 };

@@ -1,11 +1,19 @@
 import type { Picture } from '@/ports/pixels';
-import { areaOf, centreOf, contains } from '@/rules/boxes';
+import {
+  areaOf,
+  centreOf,
+  contains,
+  enclose,
+  overlap,
+  shareInside,
+  WHOLE_PICTURE,
+} from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 
 import type { BirdAnatomy } from './birdAnatomy';
 import type { BirdFinder, Proposal } from './birdFinder';
 import type { Inspector } from './inspector';
-import { enclose, overlap, regionAround, shareInside, WHOLE_PICTURE } from './regions';
+import { regionAround } from './regions';
 import type { Sighting } from './sighting';
 
 /** Each bird costs a crop pass, so a flock is represented by its clearest members. */

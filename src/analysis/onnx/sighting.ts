@@ -1,10 +1,10 @@
 import type { InferenceSession } from 'onnxruntime-common';
 
-import { expand } from '@/rules/boxes';
+import { boxFromEdges, boxIn, enclose, expand, pointIn } from '@/rules/boxes';
 import type { Box, Size } from '@/types/geometry';
 
 import type { BirdAnatomy } from './birdAnatomy';
-import { boxFromEdges, boxIn, enclose, pointIn, regionAround } from './regions';
+import { regionAround } from './regions';
 import { floats } from './tensors';
 
 /** The pack's verdicts are set so that this is where each one turns. */

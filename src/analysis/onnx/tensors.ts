@@ -1,9 +1,8 @@
 import type { InferenceSession, Tensor, TensorConstructor } from 'onnxruntime-common';
 
 import type { Picture } from '@/ports/pixels';
+import { toPixels } from '@/rules/boxes';
 import type { Box, Size } from '@/types/geometry';
-
-import { toPixels } from './regions';
 
 /** A region of the picture (0–1), stretched to `size`, as bytes of shape [1, height, width, 3]. */
 export async function pixelTensor(

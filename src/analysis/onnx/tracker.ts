@@ -1,10 +1,10 @@
 import type { AnalyzerPhoto } from '@/analysis/analyzer';
-import { centreOf } from '@/rules/boxes';
+import { centreOf, overlap } from '@/rules/boxes';
 import { BURST_GAP_MS } from '@/rules/bursts';
 import type { Size } from '@/types/geometry';
 
 import type { Inspector } from './inspector';
-import { overlap, regionAround } from './regions';
+import { regionAround } from './regions';
 import { isSameBird, type Search } from './search';
 import type { Sighting } from './sighting';
 

@@ -4,8 +4,7 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
-import { overlap } from '@/analysis/onnx/regions';
-import { expand } from '@/rules/boxes';
+import { expand, overlap } from '@/rules/boxes';
 import { unscoredReason } from '@/rules/score';
 import type { Box } from '@/types/geometry';
 

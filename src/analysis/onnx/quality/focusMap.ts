@@ -1,11 +1,12 @@
-import { regionAround, toPixels } from '@/analysis/onnx/regions';
+import { regionAround } from '@/analysis/onnx/regions';
 import type { Picture } from '@/ports/pixels';
-import { centreOf } from '@/rules/boxes';
+import { centreOf, toPixels } from '@/rules/boxes';
 import type { FocusMap } from '@/types/detection';
 import type { Box } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 import { type BlurReading, CELL, cutView, type QualityGraphs, type View } from './graphs';
-import { clamp, type Grid, gridOver } from './grids';
+import { type Grid, gridOver } from './grids';
 import type { Target } from './headBlur';
 import { sharpnessOf } from './sharpnessScale';
 

@@ -1,12 +1,9 @@
 import type { BirdMask } from '@/analysis/onnx/birdAnatomy';
-import { pointIn } from '@/analysis/onnx/regions';
+import { pointIn } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 
 /** Values 0–1, row by row, laid over a view of the picture. */
 export type Grid = Omit<BirdMask, 'box'>;
-
-export const clamp = (value: number, low: number, high: number) =>
-  Math.min(high, Math.max(low, value));
 
 export function unitBoxOf({ x, y, w, h }: Box, { width, height }: Size): Box {
   return { x: x / width, y: y / height, w: w / width, h: h / height };

@@ -2,9 +2,10 @@ import type { BirdAnatomy } from '@/analysis/onnx/birdAnatomy';
 import type { Picture } from '@/ports/pixels';
 import { areaOf, centreOf, pixelSquareAround } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
+import { clamp } from '@/utils/numbers';
 
 import { CELL, cutView, type QualityGraphs } from './graphs';
-import { clamp, gridOver, maskAt, middleOf } from './grids';
+import { gridOver, maskAt, middleOf } from './grids';
 
 /** A larger head is shrunk to this many pixels, which averages noise away. None is enlarged. */
 const HEAD_PIXELS = 192;
