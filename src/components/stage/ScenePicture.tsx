@@ -59,6 +59,7 @@ function Layers({ scene, nudge, closeUps, overlays }: Props) {
   const exact = own.find((cut) => request && isSameCut(cut, request));
   // The one before stays underneath, so that nothing blinks while the next one loads.
   const cuts = [own.findLast((cut) => cut !== exact), exact];
+  const shrinks = !pixels || !fitsWhole(pixels);
   const startsWhole = placement.minScale === 1;
   const marker = { placement, nudge };
 
@@ -77,7 +78,9 @@ function Layers({ scene, nudge, closeUps, overlays }: Props) {
             <Picture
               path={picturePath}
               contentFit={pixels ? 'cover' : 'contain'}
-              allowDownscaling={!pixels || !fitsWhole(pixels)}
+              allowDownscaling={shrinks}
+              // Or iOS decodes each ready page whole, at 180 MB for 45 MP, and caches it so.
+              enforceEarlyResizing={shrinks}
             />
           )}
         </Layer>
