@@ -79,22 +79,23 @@ export function CardFace({ card, photo, picture, place, width, ref, ...events }:
             }}
           />
         )}
+        {!!credit && (
+          <ThemeScope
+            palette="lead"
+            className="absolute bottom-0 right-0 bg-ochre-800"
+            style={{ paddingHorizontal: px(18), paddingVertical: px(8) }}
+          >
+            <Text testID="card.credit" variant="caption" tone="soft" {...type(sizeFor(credit, 22))}>
+              {credit}
+            </Text>
+          </ThemeScope>
+        )}
       </View>
       <ThemeScope
         palette="lead"
         className="flex-1 justify-evenly"
         style={{ paddingHorizontal: px(MARGIN), paddingVertical: px(12) }}
       >
-        {!!credit && (
-          <View
-            className="absolute bottom-full right-0 bg-ochre-800"
-            style={{ paddingHorizontal: px(18), paddingVertical: px(8) }}
-          >
-            <Text testID="card.credit" variant="caption" tone="soft" {...type(sizeFor(credit, 22))}>
-              {credit}
-            </Text>
-          </View>
-        )}
         <View>
           <Text testID="card.name" variant="title" {...type(sizeFor(name, 66), -1)}>
             {name}
