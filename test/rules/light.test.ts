@@ -74,6 +74,15 @@ test.each([
   ['America/New_York', '2026-03-08T07:00:00Z', -240],
   ['Pacific/Kiritimati', '2026-12-31T10:00:30Z', 840],
   ['Etc/GMT+2', '2027-01-01T01:00:00Z', -120],
+  ['Etc/GMT-12', '2027-01-01T01:00:00Z', 720],
+  ['Etc/UTC', '2027-01-01T01:00:00Z', 0],
+  ['America/Ciudad_Juarez', '2026-07-01T12:00:00Z', -360],
+  ['America/Coyhaique', '2026-07-01T12:00:00Z', -180],
+  ['America/Nuuk', '2026-07-01T12:00:00Z', -60],
+  ['Asia/Kolkata', '2026-07-01T12:00:00Z', 330],
+  ['Asia/Qostanay', '2026-07-01T12:00:00Z', 300],
+  ['Europe/Kyiv', '2026-07-01T12:00:00Z', 180],
+  ['Pacific/Kanton', '2026-07-01T12:00:00Z', 780],
 ])('%s at %s is %i minutes from UTC', (zone, time, offset) => {
   expect(offsetInZone(zone, Date.parse(time))).toBe(offset);
 });
