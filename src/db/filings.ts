@@ -86,9 +86,13 @@ export async function listIdsInTrips(db: Db, tripIds: string[]): Promise<string[
   );
 }
 
-/** The imported photos of a trip that were taken outside the span. */
+/** The imported photos of a trip that were taken outside the span, less damaged files with no date. */
 export async function listImportedOutside(db: Db, tripId: string, span: Span): Promise<string[]> {
-  const imported = and(eq(photos.tripId, tripId), notInArray(photos.source, ['ftp', 'demo']));
+  const imported = and(
+    eq(photos.tripId, tripId),
+    notInArray(photos.source, ['ftp', 'demo']),
+    sql`(cameraTime not null or analysisState <> 'failed')`,
+  );
   return readJson(
     db,
     sql`select json_group_array(id) from (

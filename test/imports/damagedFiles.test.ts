@@ -56,3 +56,15 @@ test('a photo that was here already is a neighbour too, and with none the file i
   await importCard(app, copiedFolder({ '3.JPG': 'not a picture' }));
   expect(await namesByTrip(app)).toEqual([['3.JPG'], ['1.JPG', '2.JPG']]);
 });
+
+test('File by date neither counts nor moves a damaged file with no date', async () => {
+  const app = await startTestCore();
+  const { id } = await app.core.trips.start();
+  const card = writeCard({ '1.JPG': '', '2.JPG': (await exposure(MONDAY)).jpeg });
+  utimesSync(join(card, '1.JPG'), new Date(TUESDAY), new Date(TUESDAY));
+  await importCard(app, card);
+
+  expect(await app.core.trips.strays(id)).toBe(1);
+  expect(await app.core.trips.fileByDate(id)).toBe(1);
+  expect(await namesByTrip(app)).toEqual([['1.JPG'], ['2.JPG']]);
+});
