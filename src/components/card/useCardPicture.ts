@@ -1,5 +1,5 @@
-import { WHOLE } from '@/components/stage/Layer';
 import { useCoreQuery } from '@/hooks/useCoreQuery';
+import { WHOLE_PICTURE } from '@/rules/boxes';
 import { cardWindow, onPicture } from '@/rules/tripCard';
 import type { Box } from '@/types/geometry';
 import type { CardPhoto } from '@/types/report';
@@ -24,7 +24,9 @@ export function useCardPicture(photo: CardPhoto) {
       const region = onPicture(shown);
       const path = await core.viewer.closeUp({ photoId: photo.id, region });
       if (path) return { path, place: placeOf(region), small: false };
-      return photo.thumbPath ? { path: photo.thumbPath, place: placeOf(WHOLE), small: true } : null;
+      return photo.thumbPath
+        ? { path: photo.thumbPath, place: placeOf(WHOLE_PICTURE), small: true }
+        : null;
     },
     [],
     { fleeting: true },

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import type { Placement } from '@/rules/zoom';
 import type { Box } from '@/types/geometry';
 
-export const WHOLE: Box = { x: 0, y: 0, w: 1, h: 1 };
-
 type Props = { placement: Placement; region: Box; children: ReactNode; testID?: string };
 
 /**

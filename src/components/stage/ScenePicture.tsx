@@ -9,10 +9,11 @@ import { Picture } from '@/components/photos/Picture';
 import { isSameCut } from '@/hooks/useCloseUps';
 import { photoTitle } from '@/i18n/photoWords';
 import { t } from '@/i18n/t';
+import { WHOLE_PICTURE } from '@/rules/boxes';
 import { fitsWhole, limitNudge, type Nudge } from '@/rules/zoom';
 import type { CloseUp } from '@/types/culling';
 
-import { Layer, WHOLE } from './Layer';
+import { Layer } from './Layer';
 import { Marker } from './Marker';
 import type { Scene } from './scene';
 import { XRayLayer } from './XRayLayer';
@@ -72,7 +73,7 @@ function Layers({ scene, nudge, closeUps, overlays }: Props) {
       style={{ pointerEvents: 'none' }}
     >
       <Animated.View style={[StyleSheet.absoluteFill, nudged]}>
-        <Layer testID="stage.picture" placement={placement} region={WHOLE}>
+        <Layer testID="stage.picture" placement={placement} region={WHOLE_PICTURE}>
           {photo.thumbPath && <Picture path={photo.thumbPath} priority="high" />}
           {picturePath && (startsWhole || !request || exact?.path === null) && (
             <Picture

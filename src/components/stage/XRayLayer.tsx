@@ -4,12 +4,13 @@ import { useId, useMemo } from 'react';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useFocusMap } from '@/hooks/useViewerData';
+import { WHOLE_PICTURE } from '@/rules/boxes';
 import { FAIR_FROM, litCells, ON_BIRD_FROM, SHARP_FROM } from '@/rules/xray';
 import type { Placement } from '@/rules/zoom';
 import { focusColors } from '@/theme';
 import type { FocusMap } from '@/types/detection';
 
-import { Layer, WHOLE } from './Layer';
+import { Layer } from './Layer';
 
 const SHADE = 0.6;
 /** Faint, so that feathers can be judged through it. Lines tell the bands apart. */
@@ -50,7 +51,7 @@ function XRay({ map, placement }: { map: FocusMap; placement: Placement }) {
 
   return (
     <>
-      <Layer placement={placement} region={WHOLE}>
+      <Layer placement={placement} region={WHOLE_PICTURE}>
         <Svg {...STRETCHED} viewBox={`${corner} ${across} ${down}`}>
           <Path
             d={`M${corner}h${across}v${down}h${-across}Z${lit}`}
