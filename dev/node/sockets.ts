@@ -17,7 +17,7 @@ const SOCKET_OPTIONS = {
   allowHalfOpen: true,
 };
 const LINGER_MS = 5 * SECOND;
-const EARLY_FLUSH_BYTES = 1 << 20;
+const EARLY_FLUSH_BYTES = 2 << 20;
 
 function wrap(socket: Socket, files: FilesPort): Connection {
   let outcome: Received['outcome'] | null = null;

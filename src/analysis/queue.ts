@@ -10,6 +10,7 @@ import {
 } from '@/db/queue';
 import { findOpenTrip } from '@/db/trips';
 import { waitingState } from '@/photos/recordFile';
+import { watchForRush } from '@/photos/rush';
 import { saveBirdCrop } from '@/photos/thumbnails';
 import type { Picture } from '@/ports/pixels';
 import { isDiskFull } from '@/rules/storage';
@@ -21,7 +22,6 @@ import { createWorker, type Worker } from '@/utils/worker';
 import type { Analyzer } from './analyzer';
 import { cropName, removeStrayCrops } from './crops';
 import { createPictureLoader } from './pictureLoader';
-import { watchForRush } from './rush';
 import type { SaveFindings } from './saveFindings';
 import { createThumbnailer, outline } from './thumbnailer';
 
@@ -110,6 +110,26 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     await analyzer.prepare?.();
   }
 
+  /** Decodes the photo, and starts on those behind it as they come in. */
+  async function load({ picturePath }: PhotoRow, goesAlone: () => boolean) {
+    const ahead = createWorker(async () => {
+      await pictures.expect(
+        await listNextPictures(db, goesAlone() ? 0 : ports.pixels.decodesAhead),
+      );
+      return false;
+    }, ports.onError);
+    const stopWatching = events.onChanged(['photos'], ahead.wake);
+    const [picture] = await Promise.all([
+      picturePath ? pictures.open(picturePath) : null,
+      // Models that fail to load do so again in the analysis, which reports it.
+      analyzer.prepare?.().catch(() => undefined),
+    ]);
+    stopWatching();
+    ahead.wake();
+    await ahead.idle();
+    return picture;
+  }
+
   async function step(): Promise<boolean> {
     if (mayHaveClaim) await releaseClaims();
     const photo = canAnalyze() && (await findNextPending(db));
@@ -121,16 +141,10 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     if (!(await transact((tx) => claimForAnalysis(tx, photo), { redoable: true }))) return true;
 
     const rush = watchForRush(uploadsSoFar);
-    const [picture] = await Promise.all([
-      photo.picturePath ? pictures.open(photo.picturePath) : null,
-      // Models that fail to load do so again in the analysis, which reports it.
-      analyzer.prepare?.().catch(() => undefined),
-    ]);
+    // A photo that was cut off before goes alone, so that it is never blamed for another.
+    const picture = await load(photo, () => photo.attempts > 0 || rush.isOn());
     if (picture) {
       try {
-        // A photo that was cut off before goes alone, so that it is never blamed for another.
-        const ahead = photo.attempts > 0 || rush.isOn() ? 0 : ports.pixels.decodesAhead;
-        await pictures.expect(await listNextPictures(db, ahead));
         await analyze(photo, picture);
       } catch (error) {
         await onFailure(photo, picture, error);

@@ -18,6 +18,7 @@ import { createWorker } from '@/utils/worker';
 import type { Arrival, Outcome } from './arrival';
 import { inspectFile } from './inspectFile';
 import { originalPath } from './paths';
+import { paceFiling } from './rush';
 
 export type Upload = {
   tempPath: string;
@@ -91,13 +92,18 @@ export function createUploads(
   }, ports.onError);
   onClose(() => worker.stop().then(() => cancelRetry()));
   onClose(ports.phone.onWake(tryAgain));
+  const uploadsSoFar = () => received;
+  const fileSoon = paceFiling(uploadsSoFar, worker.wake);
 
   return {
     /** Goes on with uploads that an earlier run acknowledged and did not get to. */
     start: worker.wake,
-    idle: worker.idle,
+    idle(): Promise<void> {
+      worker.wake();
+      return worker.idle();
+    },
     hold: worker.hold,
-    uploadsSoFar: () => received,
+    uploadsSoFar,
     /** Uploads since launch that were not photos. */
     skippedUploads: () => skipped,
 
@@ -119,7 +125,7 @@ export function createUploads(
         return path;
       } finally {
         beingSaved.delete(id);
-        worker.wake();
+        fileSoon();
       }
     },
 

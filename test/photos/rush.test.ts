@@ -1,4 +1,4 @@
-import { watchForRush } from '@/analysis/rush';
+import { paceFiling, watchForRush } from '@/photos/rush';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
@@ -24,4 +24,26 @@ test('it waits for a short rush to end', async () => {
 
 test('it still names a frame every second or so in an endless one', async () => {
   expect(await waitMs(every(40, 1000))).toBe(1050);
+});
+
+/** How many uploads had come each time that filing ran. */
+async function filedAt(gapMs: number, count: number): Promise<number[]> {
+  const counts: number[] = [];
+  let uploads = 0;
+  const onUpload = paceFiling(
+    () => uploads,
+    () => counts.push(uploads),
+  );
+  while (uploads < count) {
+    uploads += 1;
+    onUpload();
+    await jest.advanceTimersByTimeAsync(gapMs);
+  }
+  await jest.runAllTimersAsync();
+  return counts;
+}
+
+test('uploads are filed one by one, except in a rush', async () => {
+  expect(await filedAt(400, 3)).toEqual([1, 2, 3]);
+  expect(await filedAt(10, 40)).toEqual([1, 31, 40]);
 });
