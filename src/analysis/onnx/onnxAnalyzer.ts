@@ -4,6 +4,7 @@ import type { FilesPort } from '@/ports/files';
 import type { InferencePort } from '@/ports/inference';
 import type { Finding } from '@/types/detection';
 import type { Lineage } from '@/types/taxon';
+import { allEnded } from '@/utils/allEnded';
 
 import { createBackOff } from './backOff';
 import { createInspector } from './inspector';
@@ -31,14 +32,16 @@ async function assemble(models: PackModels, { lineages, newId }: Options): Promi
 
   return {
     async analyze(photo) {
-      const findings: Finding[] = [];
-      for (const { sighting, naming, trackId } of await name(photo, await track(photo))) {
-        const { box: bbox, headBox, headHidden, inFlight, occluded } = sighting;
-        const quality = await meter.measure(photo.picture, sighting);
-        const pose = { bbox, headBox, headHidden, inFlight, occluded };
-        findings.push({ ...pose, ...naming, ...quality, trackId });
-      }
-      return findings;
+      const birds = await name(photo, await track(photo));
+      // Side by side, so that one bird's views are cut while the models work on another's.
+      return allEnded(
+        birds.map(async ({ sighting, naming, trackId }): Promise<Finding> => {
+          const { box: bbox, headBox, headHidden, inFlight, occluded } = sighting;
+          const quality = await meter.measure(photo.picture, sighting);
+          const pose = { bbox, headBox, headHidden, inFlight, occluded };
+          return { ...pose, ...naming, ...quality, trackId };
+        }),
+      );
     },
     release: models.release,
   };

@@ -9,6 +9,7 @@ import {
   WHOLE_PICTURE,
 } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
+import { allEnded } from '@/utils/allEnded';
 
 import type { BirdAnatomy } from './birdAnatomy';
 import type { BirdFinder, Proposal } from './birdFinder';
@@ -97,7 +98,8 @@ export function createSearch(find: BirdFinder, inspect: Inspector): Search {
     }
 
     for (const round of scanRounds(picture, focusPoint)) {
-      for (const region of round) await followUp(await find(picture, region));
+      const scans = await allEnded(round.map((region) => find(picture, region)));
+      for (const proposals of scans) await followUp(proposals);
       if (birds.length > 0) break;
     }
     const flock = birds.length < MOST_BIRDS && flockRegion(birds, picture);
