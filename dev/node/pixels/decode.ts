@@ -66,7 +66,7 @@ async function decodeWithLibheif(bytes: Buffer): Promise<Decoded> {
   }
 }
 
-/** sharp reads the file itself: `readFile` takes twenty turns of an event loop that models hold up. */
+/** sharp reads the file itself, which spares the event loop the twenty turns that `readFile` takes. */
 export async function decode(files: FilesPort, path: string): Promise<Decoded> {
   const nativePath = files.nativePath(path);
   const isHeif =
