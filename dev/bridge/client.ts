@@ -33,7 +33,10 @@ export function connectBridge(socket: WebSocket) {
     { event: (service, event) => events.emit(service, event) },
     {
       ...CHANNEL,
-      post: (text) => socket.send(text),
+      post(text) {
+        // A call made while the socket closes fails with the others, once it has closed.
+        if (socket.readyState === socket.OPEN) socket.send(text);
+      },
       on: (listener) => socket.addEventListener('message', ({ data }) => listener(data)),
     },
   );
