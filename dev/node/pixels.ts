@@ -1,24 +1,18 @@
 import { availableParallelism } from 'node:os';
 
-import sharp, { type Matrix3x3 } from 'sharp';
+import sharp from 'sharp';
 
 import type { FilesPort } from '@/ports/files';
 import type { Picture, PixelsPort } from '@/ports/pixels';
 import type { Box, Size } from '@/types/geometry';
 
-import { type Bitmap, decode, type Decoded } from './pixels/decode';
-import { NO_TURN, storedRegion, type Turn, turnSize } from './pixels/orientation';
+import { type Bitmap, cut, edit, fromAdobeRgb, MOST_FAST_SHRINK } from './pixels/bitmap';
+import { decode, type Decoded } from './pixels/decode';
+import { NO_TURN, storedRegion, turnSize } from './pixels/orientation';
 
-/** Views that need no more detail come from one copy this long, so a large frame is shrunk once. */
+/** Views that need no more detail come from one copy at least this long, so a frame is shrunk once. */
 const OVERVIEW_SIDE = 768;
 const JPEG_QUALITY = 88;
-
-/** Meant for linear light. On encoded values it keeps greys, and overshoots strong colours a little. */
-const ADOBE_RGB_TO_SRGB: Matrix3x3 = [
-  [1.3984, -0.3984, 0],
-  [0, 1, 0],
-  [0, -0.0429, 1.0429],
-];
 
 const wholeOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, w: width, h: height });
 
@@ -27,44 +21,33 @@ function scaleRegion({ x, y, w, h }: Box, scale: number): Box {
   return { x: at(x), y: at(y), w: at(x + w) - at(x), h: at(y + h) - at(y) };
 }
 
-const edit = ({ data, info: { width, height, channels } }: Bitmap) =>
-  sharp(data, { raw: { width, height, channels } });
-
-function cut(bitmap: Bitmap, { x, y, w, h }: Box, size: Size, turn: Turn): Promise<Bitmap> {
-  return edit(bitmap)
-    .extract({ left: x, top: y, width: w, height: h })
-    .resize({ ...turnSize(size, turn), fit: 'fill' })
-    .flop(turn.mirror)
-    .rotate(turn.degrees)
-    .removeAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-}
-
-function fromAdobeRgb(bitmap: Bitmap): Promise<Bitmap> {
-  return edit(bitmap).recomb(ADOBE_RGB_TO_SRGB).raw().toBuffer({ resolveWithObject: true });
-}
-
 function createPicture(decoded: Decoded, files: FilesPort): Picture {
   const { turn, adobeRgb } = decoded;
   const stored = decoded.bitmap.info;
-  const overviewScale = OVERVIEW_SIDE / Math.max(stored.width, stored.height);
+  const longSide = Math.max(stored.width, stored.height);
+  const overviewScale = Math.max(OVERVIEW_SIDE / longSide, 1 / MOST_FAST_SHRINK);
   const { w, h } = scaleRegion(wholeOf(stored), overviewScale);
-  let held: { full: Bitmap; overview?: Promise<Bitmap> } | null = { full: decoded.bitmap };
-  if (overviewScale < 0.25) {
-    // Begun at once, so that a frame which is decoded ahead is shrunk ahead too.
-    held.overview = cut(held.full, wholeOf(stored), { width: w, height: h }, NO_TURN);
-    held.overview.catch(() => undefined);
+  let held: (Decoded & { cuts: Promise<Bitmap>[] }) | null = { ...decoded, cuts: [] };
+
+  function cutFrame(...view: [region: Box, size: Size, turn: Decoded['turn']]): Promise<Bitmap> {
+    if (!held) throw new Error('The picture has been released.');
+    const bitmap = cut(held.bitmap, ...view);
+    held.cuts.push(bitmap);
+    return bitmap;
   }
 
+  // Begun at once, so that a frame which is decoded ahead is shrunk ahead too.
+  let overview =
+    overviewScale < 0.25 ? cutFrame(wholeOf(stored), { width: w, height: h }, NO_TURN) : null;
+  overview?.catch(() => undefined);
+
   async function view(region: Box, size: Size): Promise<Bitmap> {
-    if (!held) throw new Error('The picture has been released.');
     const inFull = storedRegion(region, stored, turn);
     const inOverview = scaleRegion(inFull, overviewScale);
     const { width, height } = turnSize(size, turn);
     const overviewWillDo = inOverview.w >= width && inOverview.h >= height;
-    if (!held.overview || !overviewWillDo) return cut(held.full, inFull, size, turn);
-    return cut(await held.overview, inOverview, size, turn);
+    if (!overview || !overviewWillDo) return cutFrame(inFull, size, turn);
+    return cut(await overview, inOverview, size, turn);
   }
 
   async function srgbView(region: Box, size: Size): Promise<Bitmap> {
@@ -80,7 +63,9 @@ function createPicture(decoded: Decoded, files: FilesPort): Picture {
       await files.write(path, await jpeg.toBuffer());
     },
     release() {
-      held = null;
+      // A cut that is under way still reads the frame's memory.
+      if (held) void Promise.allSettled(held.cuts).then(held.giveBack);
+      held = overview = null;
     },
   };
 }
@@ -91,7 +76,7 @@ export function createNodePixels(files: FilesPort): PixelsPort {
   sharp.concurrency(Math.min(availableParallelism(), 4));
   return {
     open: async (path) => createPicture(await decode(files, path), files),
-    // A JPEG decodes on one core, and takes about three times as long as the models do.
+    // A JPEG decodes on one core, and takes two or three times as long as the models do.
     decodesAhead: Math.min(availableParallelism(), 3),
   };
 }

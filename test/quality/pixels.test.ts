@@ -25,8 +25,11 @@ const photo = async (width = 300, height = 200) =>
     .resize(width, height, { fit: 'fill' })
     .jpeg();
 
-const plain = (r: number, g: number, b: number) =>
-  sharp({ create: { width: 32, height: 32, channels: 3, background: { r, g, b } } }).jpeg();
+/** A picture of this side takes the decoder for camera frames. */
+const LARGE = 2500;
+
+const plain = (r: number, g: number, b: number, side = 32) =>
+  sharp({ create: { width: side, height: side, channels: 3, background: { r, g, b } } }).jpeg();
 
 const whole = ({ width, height }: Picture) => ({ x: 0, y: 0, w: width, h: height });
 
@@ -98,21 +101,6 @@ const adobeRgbMark = (bigEndian: boolean) => {
   return segment(0xe1, 'Exif\0\0', buildTiff(exif, { bigEndian }));
 };
 
-test.each([
-  ['grey', () => plain(90, 90, 90).toColourspace('b-w').toBuffer(), [90, 90, 90]],
-  ['CMYK', () => plain(180, 90, 60).toColourspace('cmyk').toBuffer(), [180, 90, 60]],
-  ['Display P3', () => plain(220, 40, 20).withIccProfile('p3').toBuffer(), [220, 40, 20]],
-])('a %s JPEG gives sRGB', async (_, make, wanted) => {
-  const { picture } = await open(await make());
-  expect(difference(await colourAt(picture, 8, 8), wanted)).toBeLessThan(8);
-});
-
-test.each([false, true])("a camera's Adobe RGB gives sRGB (big-endian: %s)", async (bigEndian) => {
-  const jpeg = await plain(177, 100, 57).toBuffer();
-  const { picture } = await open(withSegment(jpeg, adobeRgbMark(bigEndian)));
-  expect(difference(await colourAt(picture, 8, 8), [200, 100, 50])).toBeLessThan(5);
-});
-
 test('a HEIF is turned once, though both its container and its EXIF say so', async () => {
   // Stored 128 by 64 with a red left half and a blue right one, to be turned clockwise.
   const { picture } = await open(readFileSync(join(__dirname, 'turned.heic')));
@@ -131,19 +119,56 @@ test('a saved JPEG is upright and has no metadata', async () => {
   expect(saved.exif).toBeUndefined();
 });
 
-test('a file that is empty, foreign, cut short or broken in the middle is refused', async () => {
-  const jpeg = await (await photo()).toBuffer();
-  const half = Math.floor(jpeg.length / 2);
-  const broken = Buffer.from(jpeg).fill('ffd9', half, half + 200, 'hex');
-  for (const content of [Buffer.alloc(0), Buffer.from('notes'), jpeg.subarray(0, half), broken]) {
-    await expect(open(content)).rejects.toHaveProperty('message');
-  }
+describe.each([320, LARGE])('at %i pixels a side', (side) => {
+  test.each([
+    ['grey', () => plain(90, 90, 90, side).toColourspace('b-w'), [90, 90, 90]],
+    ['CMYK', () => plain(180, 90, 60, side).toColourspace('cmyk'), [180, 90, 60]],
+    ['Display P3', () => plain(220, 40, 20, side).withIccProfile('p3'), [220, 40, 20]],
+  ])('a %s JPEG gives sRGB', async (_, make, wanted) => {
+    const { picture } = await open(await make().toBuffer());
+    expect(difference(await colourAt(picture, 8, 8), wanted)).toBeLessThan(8);
+  });
+
+  test.each([false, true])(
+    "a camera's Adobe RGB gives sRGB (big-endian: %s)",
+    async (bigEndian) => {
+      const jpeg = await plain(177, 100, 57, side).toBuffer();
+      const { picture } = await open(withSegment(jpeg, adobeRgbMark(bigEndian)));
+      expect(difference(await colourAt(picture, 8, 8), [200, 100, 50])).toBeLessThan(5);
+    },
+  );
+
+  test('a file that is empty, foreign, cut short or broken in the middle is refused', async () => {
+    const jpeg = await (await photo(side, side)).toBuffer();
+    const half = Math.floor(jpeg.length / 2);
+    const broken = Buffer.from(jpeg).fill('ffd9', half, half + 200, 'hex');
+    for (const content of [Buffer.alloc(0), Buffer.from('notes'), jpeg.subarray(0, half), broken]) {
+      await expect(open(content)).rejects.toHaveProperty('message');
+    }
+  });
+
+  test('stray bytes between the segments of a whole JPEG do no harm', async () => {
+    const stray = Buffer.concat([segment(0xfe, 'note'), Buffer.from([1, 2, 3])]);
+    const { picture } = await open(withSegment(await plain(90, 90, 90, side).toBuffer(), stray));
+    expect(difference(await colourAt(picture, 8, 8), [90, 90, 90])).toBeLessThan(2);
+  });
 });
 
-test('stray bytes between the segments of a whole JPEG do no harm', async () => {
-  const stray = Buffer.concat([segment(0xfe, 'note'), Buffer.from([1, 2, 3])]);
-  const { picture } = await open(withSegment(await plain(90, 90, 90).toBuffer(), stray));
-  expect(difference(await colourAt(picture, 8, 8), [90, 90, 90])).toBeLessThan(2);
+test('a frame keeps its pixels while others come and go, a second release included', async () => {
+  const grey = async (level: number) =>
+    (await open(await plain(level, level, level, LARGE).toBuffer())).picture;
+  const first = await grey(40);
+  const lastView = colourAt(first, 8, 8);
+  first.release();
+  first.release();
+  const others = [await grey(120), await grey(200)];
+  const views = [await lastView, ...(await Promise.all(others.map((one) => colourAt(one, 8, 8))))];
+  expect(
+    difference(
+      Uint8Array.from(views, ([red]) => red!),
+      [40, 120, 200],
+    ),
+  ).toBeLessThan(2);
 });
 
 test('a picture of more than 200 megapixels is refused from its header', async () => {

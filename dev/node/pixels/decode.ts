@@ -1,17 +1,24 @@
-import { readFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 
+import { decompress, FORMAT_RGB } from '@julusian/jpeg-turbo';
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
 import type { FilesPort } from '@/ports/files';
 import { hasTooManyPixels, MAX_MEGAPIXELS } from '@/rules/storage';
 import type { Size } from '@/types/geometry';
 
+import { borrow, type Loan } from '../memory';
+import { type Bitmap, toBitmap } from './bitmap';
 import { NO_TURN, type Turn, turnOf } from './orientation';
 
-export type Bitmap = { data: Uint8Array; info: Size & { channels: 1 | 2 | 3 | 4 } };
+/** After `giveBack`, the bitmap's memory may hold another frame. */
+type Pixels = { bitmap: Bitmap; giveBack?(): void };
 
 /** The pixels as they are stored. Turning the whole frame would cost more than decoding it. */
-export type Decoded = { bitmap: Bitmap; turn: Turn; adobeRgb: boolean };
+export type Decoded = Pixels & { turn: Turn; adobeRgb: boolean };
+
+/** A smaller picture decodes quickly anyway, and sharp rounds its pixels more exactly. */
+const FEWEST_TURBO_PIXELS = 6e6;
 
 /** Oddities that some cameras and phones write into whole, healthy pictures. */
 const HARMLESS_WARNING = /extraneous bytes before marker|Invalid SOS parameters/;
@@ -32,18 +39,54 @@ const isMarkedAdobeRgb = ({ icc, exif }: Metadata) =>
 const hasSrgbProfile = ({ icc }: Metadata) =>
   ['sRGB', 's\0R\0G\0B'].some((name) => icc?.includes(name));
 
-async function decodeWithSharp(nativePath: string): Promise<Decoded> {
-  const metadata = await sharp(nativePath, { limitInputPixels: false, failOn: 'error' }).metadata();
-  refuseOversize(metadata);
+function isCameraJpeg(metadata: Metadata): boolean {
+  const { format, space, icc, width, height } = metadata;
+  const isSrgb = space === 'srgb' && (!icc || hasSrgbProfile(metadata));
+  return format === 'jpeg' && isSrgb && width * height >= FEWEST_TURBO_PIXELS;
+}
+
+async function borrowFile(nativePath: string): Promise<Loan> {
+  const file = await open(nativePath);
+  try {
+    const { bytes, giveBack } = borrow((await file.stat()).size);
+    return { bytes: bytes.subarray(0, (await file.read(bytes)).bytesRead), giveBack };
+  } finally {
+    await file.close();
+  }
+}
+
+/** Unlike sharp, it decodes into memory that is used again. Null at any oddity, for sharp to judge. */
+async function decodeWithTurbo(nativePath: string, size: Size): Promise<Pixels | null> {
+  const jpeg = await borrowFile(nativePath);
+  const { bytes, giveBack } = borrow(3 * size.width * size.height);
+  try {
+    const { data, width, height } = await decompress(jpeg.bytes, bytes, { format: FORMAT_RGB });
+    return { bitmap: { data, info: { width, height, channels: 3 } }, giveBack };
+  } catch {
+    return null;
+  } finally {
+    jpeg.giveBack();
+  }
+}
+
+async function decodeWithSharp(nativePath: string, metadata: Metadata): Promise<Pixels> {
   // Converting sRGB to sRGB changes nothing and takes several times as long as the decode.
   const ignoreIcc = hasSrgbProfile(metadata);
   const read = (failOn: SharpOptions['failOn']) =>
-    sharp(nativePath, { ignoreIcc, failOn }).raw().toBuffer({ resolveWithObject: true });
+    toBitmap(sharp(nativePath, { ignoreIcc, failOn }));
   const bitmap = await read('warning').catch((error: Error) => {
     if (!HARMLESS_WARNING.test(error.message)) throw error;
     return read('error');
   });
-  return { bitmap, turn: turnOf(metadata.orientation), adobeRgb: isMarkedAdobeRgb(metadata) };
+  return { bitmap };
+}
+
+async function decodeJpeg(nativePath: string): Promise<Decoded> {
+  const metadata = await sharp(nativePath, { limitInputPixels: false, failOn: 'error' }).metadata();
+  refuseOversize(metadata);
+  const fast = isCameraJpeg(metadata) ? await decodeWithTurbo(nativePath, metadata) : null;
+  const pixels = fast ?? (await decodeWithSharp(nativePath, metadata));
+  return { ...pixels, turn: turnOf(metadata.orientation), adobeRgb: isMarkedAdobeRgb(metadata) };
 }
 
 /** sharp's build has no HEVC. libheif applies the container's turn, which EXIF only repeats. */
@@ -55,21 +98,18 @@ async function decodeWithLibheif(bytes: Buffer): Promise<Decoded> {
     const main = images.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a));
     refuseOversize(main);
     const { data, width, height } = await main.decode();
+    const rgba = sharp(data, { raw: { width, height, channels: 4 } });
     // Dropped here, or every later shrink would multiply by it.
-    const bitmap = await sharp(data, { raw: { width, height, channels: 4 } })
-      .removeAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
+    const bitmap = await toBitmap(rgba.removeAlpha());
     return { bitmap, turn: NO_TURN, adobeRgb: false };
   } finally {
     images.dispose();
   }
 }
 
-/** sharp reads the file itself, which spares the event loop the twenty turns that `readFile` takes. */
 export async function decode(files: FilesPort, path: string): Promise<Decoded> {
   const nativePath = files.nativePath(path);
   const isHeif =
     new TextDecoder().decode(await files.read(path, { offset: 4, length: 4 })) === 'ftyp';
-  return isHeif ? decodeWithLibheif(await readFile(nativePath)) : decodeWithSharp(nativePath);
+  return isHeif ? decodeWithLibheif(await readFile(nativePath)) : decodeJpeg(nativePath);
 }
