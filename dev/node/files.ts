@@ -4,6 +4,7 @@ import {
   constants,
   createReadStream,
   fstatSync,
+  fsync,
   mkdirSync,
   openSync,
   read,
@@ -17,13 +18,21 @@ import { promisify } from 'node:util';
 import type { FileInfo, FilesPort } from '@/ports/files';
 
 import { download } from './download';
-import { flush } from './flush';
 
 const HASH_CHUNK_BYTES = 1 << 20;
 const OWNER_READS_AND_WRITES = 0o644;
 const NOTHING_THERE = ['ENOENT', 'ENOTDIR', 'ELOOP'];
 const onWindows = process.platform === 'win32';
 const readAt = promisify(read);
+
+/**
+ * Only the wait for the disk goes to the thread pool: while analysis keeps the cores busy, each
+ * trip there takes far longer than the call itself.
+ */
+async function flush(path: string): Promise<void> {
+  const file = openSync(path, onWindows ? 'r+' : 'r');
+  await promisify(fsync)(file).finally(() => closeSync(file));
+}
 
 /** App storage is the folder `root`. */
 export function createNodeFiles(root: string): FilesPort {

@@ -1,13 +1,12 @@
 import { once } from 'node:events';
-import { closeSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { dirname } from 'node:path';
+import { finished } from 'node:stream/promises';
 
 import type { FilesPort } from '@/ports/files';
 import type { Connection, Received, ReceiveLimits, SocketsPort } from '@/ports/sockets';
 import { MINUTE, SECOND } from '@/utils/time';
 
-import { flushEarly } from './flush';
+import { openBlockWriter } from './blockWriter';
 
 /** Without `noDelay`, a 226 that follows a 150 waits some 40 ms for the peer's delayed ACK. */
 const SOCKET_OPTIONS = {
@@ -17,7 +16,6 @@ const SOCKET_OPTIONS = {
   allowHalfOpen: true,
 };
 const LINGER_MS = 5 * SECOND;
-const EARLY_FLUSH_BYTES = 2 << 20;
 
 function wrap(socket: Socket, files: FilesPort): Connection {
   let outcome: Received['outcome'] | null = null;
@@ -34,32 +32,24 @@ function wrap(socket: Socket, files: FilesPort): Connection {
   socket.on('end', () => socket.write('', (error) => finish(error ? 'broken' : 'closed')));
 
   async function receiveInto(path: string, limits: ReceiveLimits): Promise<Received> {
-    const target = files.nativePath(path);
     let bytes = 0;
-    let file: number;
     try {
-      mkdirSync(dirname(target), { recursive: true });
-      file = openSync(target, 'a');
+      const file = openBlockWriter(files.nativePath(path));
+      socket.setTimeout(limits.idleMs);
+      socket.on('data', (chunk: Buffer) => {
+        if (outcome) return;
+        if (bytes + chunk.length > limits.maxBytes) return finish('tooLarge');
+        bytes += chunk.length;
+        if (!file.write(chunk)) socket.pause();
+      });
+      file.on('drain', () => socket.resume());
+      void closed.then(() => file.end());
+      await finished(file);
+      return { bytes, outcome: outcome ?? 'broken' };
     } catch {
-      socket.destroy();
+      finish('writeFailed');
       return { bytes, outcome: 'writeFailed' };
     }
-    socket.setTimeout(limits.idleMs);
-    // A chunk goes to the page cache sooner than to a pool thread, and none piles up in memory.
-    socket.on('data', (chunk: Buffer) => {
-      if (outcome) return;
-      if (bytes + chunk.length > limits.maxBytes) return finish('tooLarge');
-      try {
-        writeFileSync(file, chunk);
-        bytes += chunk.length;
-        if (bytes % EARLY_FLUSH_BYTES < chunk.length) flushEarly(target);
-      } catch {
-        finish('writeFailed');
-      }
-    });
-    await closed;
-    closeSync(file);
-    return { bytes, outcome: outcome ?? 'broken' };
   }
 
   return {
