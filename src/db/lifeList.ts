@@ -2,7 +2,13 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { LifeState } from '@/types/firsts';
 import type { GroupBirds } from '@/types/journal';
-import type { LifeCounts, LifeRow, PendingLifer, SpeciesRecord } from '@/types/lifeList';
+import type {
+  LifeCounts,
+  LifeGlance,
+  LifeRow,
+  PendingLifer,
+  SpeciesRecord,
+} from '@/types/lifeList';
 import type { Paging } from '@/types/paging';
 
 import { bestFirst } from './appearances';
@@ -10,39 +16,65 @@ import type { Db } from './database';
 import { frameOfBird } from './frames';
 import { jsonFlag, jsonObject, readJson } from './jsonRows';
 import { coverDetectionId, isSureLifer, liferDetectionId } from './lifeEntries';
+import { built } from './queryTools';
 import { lifeEntries } from './schema/firsts';
 import { taxa } from './schema/taxa';
 import { afterLump, isSeenBefore } from './seenBefore';
 
-const entries = sql`lifeEntries
-  cross join taxa on taxa.id = lifeEntries.taxonId
-  cross join photos lifer on lifer.id = lifeEntries.firstPhotoId`;
+const named = sql`lifeEntries cross join taxa on taxa.id = lifeEntries.taxonId`;
+const entries = sql`${named} cross join photos lifer on lifer.id = lifeEntries.firstPhotoId`;
 
-const rowFields = {
+/** Sightings that stayed dismissed when a species was reopened are no part of its record. */
+const ownShots = sql`appearances where appearances.taxonId = lifeEntries.taxonId
+  and ledger in ('real', iif(lifeEntries.state = 'dismissed', 'dismissed', null))`;
+
+const speciesFields = {
   taxonId: lifeEntries.taxonId,
   state: lifeEntries.state,
   commonName: taxa.commonName,
   scientificName: taxa.scientificName,
-  family: taxa.family,
   familyName: sql`(
     select above.commonName from taxa genus cross join taxa above on above.id = genus.parentId
     where genus.id = taxa.parentId)`,
-  firstAt: sql`lifer.takenAt`,
-  utcOffsetMin: sql`lifer.utcOffsetMin`,
-  coverPath: sql`(
+};
+
+const glanceFields = {
+  firstAt: sql<number>`lifer.takenAt`,
+  utcOffsetMin: sql<number>`lifer.utcOffsetMin`,
+  coverPath: sql<string | null>`(
     select coalesce(cropPath, (select thumbPath from photos where photos.id = photoId))
     from detections where detections.id = ${coverDetectionId})`,
 };
 
 const seenBefore = jsonFlag(isSeenBefore(sql`lifeEntries.taxonId`));
 
-/** Entries of every state, in taxonomic sequence. */
+/** Entries of every state, in taxonomic sequence. It reads no photos, which lie all over the file. */
 export function listLifeRows(db: Db): Promise<LifeRow[]> {
-  const row = jsonObject<LifeRow>(rowFields);
+  const ofFirst = (column: SQL) => sql`(
+    select ${column} from appearances where appearances.taxonId = lifeEntries.taxonId
+      and ledger = iif(lifeEntries.state = 'dismissed', 'dismissed', 'real')
+    order by year, takenAt limit 1)`;
+  const row = jsonObject<LifeRow>({
+    ...speciesFields,
+    firstAt: ofFirst(sql`takenAt`),
+    firstYear: ofFirst(sql`year`),
+  });
   return readJson(
     db,
-    sql`select json_group_array(json(${row}) order by taxa.sequence) from ${entries}`,
+    sql`select json_group_array(json(${row}) order by taxa.sequence) from ${named}`,
   );
+}
+
+const glanceQuery = built((db) =>
+  db
+    .select(glanceFields)
+    .from(entries)
+    .where(sql`lifeEntries.taxonId = ${sql.placeholder('taxonId')}`)
+    .prepare(),
+);
+
+export async function findGlance(db: Db, taxonId: number): Promise<LifeGlance | null> {
+  return (await glanceQuery(db).get({ taxonId })) ?? null;
 }
 
 export function listLifeTaxonIds(db: Db): Promise<number[]> {
@@ -77,7 +109,8 @@ export function listPending(db: Db, { taxonId, offset, limit }: PendingQuery) {
     select ${figure} from appearances cross join detections using (photoId, taxonId)
     where ${ofLiferTrip} and counted)`;
   const lifer = jsonObject<PendingRow>({
-    ...rowFields,
+    ...speciesFields,
+    ...glanceFields,
     best: frameOfBird(sql`(select bestDetectionId from sightings where ${ofLiferTrip})`),
     confidence: ofBirds(sql`max(confidence)`),
     namedByUser: jsonFlag(ofBirds(sql`max(corrected)`)),
@@ -98,15 +131,12 @@ export function listPending(db: Db, { taxonId, offset, limit }: PendingQuery) {
   );
 }
 
-/** Sightings that stayed dismissed when a species was reopened are no part of its record. */
-const ownShots = sql`appearances where appearances.taxonId = lifeEntries.taxonId
-  and ledger in ('real', iif(lifeEntries.state = 'dismissed', 'dismissed', null))`;
-
 const inOrderOfMerit = sql`order by ${sql.join(bestFirst, sql`, `)}`;
 
 export async function findSpeciesRecord(db: Db, taxonId: number, bestShots: number) {
   const record = jsonObject<SpeciesRecord>({
-    ...rowFields,
+    ...speciesFields,
+    family: taxa.family,
     order: taxa.order,
     seenBefore,
     cover: frameOfBird(coverDetectionId),
@@ -124,7 +154,7 @@ export async function findSpeciesRecord(db: Db, taxonId: number, bestShots: numb
   });
   const [found] = await readJson<SpeciesRecord[]>(
     db,
-    sql`select json_group_array(${record}) from ${entries} where lifeEntries.taxonId = ${taxonId}`,
+    sql`select json_group_array(${record}) from ${named} where lifeEntries.taxonId = ${taxonId}`,
   );
   return found ?? null;
 }

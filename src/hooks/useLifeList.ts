@@ -9,6 +9,15 @@ export function useLifeRows() {
   return useCoreQuery(['lifeList.rows'], (core) => core.lifeList.rows(), ['lifeList']);
 }
 
+export function useLifeGlance(taxonId: number) {
+  return useCoreQuery(
+    ['lifeList.glance', taxonId],
+    (core) => core.lifeList.glance(taxonId),
+    ['lifeList'],
+    { fleeting: true },
+  );
+}
+
 /** Any new frame can change how sure a lifer is, and which birds a correction renames. */
 export function usePendingLifers(pageSize: number, taxonId?: number) {
   return useCorePages(

@@ -4,7 +4,7 @@ import { useCore } from '@/context/CoreContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useToast } from '@/context/ToastContext';
 import { t } from '@/i18n/t';
-import type { LifeRow } from '@/types/lifeList';
+import type { LifeSpecies } from '@/types/lifeList';
 
 import { useAction } from './useAction';
 import { useUndoToast } from './useUndoToast';
@@ -29,7 +29,7 @@ export function useVerdicts() {
     tell(message, () => firsts.unconfirm(taxonIds));
   }
 
-  const confirm = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+  const confirm = useAction(async ({ taxonId, commonName: name }: LifeSpecies) => {
     if (await firsts.confirm(taxonId)) cheer(t('lifeList.confirmed', { name }), [taxonId]);
   }, failed);
 
@@ -38,12 +38,12 @@ export function useVerdicts() {
     if (ids.length > 0) cheer(t('lifeList.confirmedAll', { count: ids.length }), ids);
   }, failed);
 
-  const dismiss = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+  const dismiss = useAction(async ({ taxonId, commonName: name }: LifeSpecies) => {
     const way = await firsts.dismiss(taxonId);
     if (way) tell(t('lifeList.wasDismissed', { name }), () => firsts.undoDismiss(way));
   }, failed);
 
-  const reopen = useAction(async ({ taxonId, commonName: name }: LifeRow) => {
+  const reopen = useAction(async ({ taxonId, commonName: name }: LifeSpecies) => {
     if (await firsts.reopen(taxonId)) toast(t('lifeList.reopened', { name }), AT_TOP);
   }, failed);
 

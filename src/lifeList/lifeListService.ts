@@ -1,5 +1,6 @@
 import {
   countLifeList,
+  findGlance,
   findSpeciesRecord,
   listLifeRows,
   listLifeTaxonIds,
@@ -20,6 +21,7 @@ export function createLifeListService({ db }: ServiceContext) {
   const api = {
     counts: () => countLifeList(db),
     rows: () => listLifeRows(db),
+    glance: (taxonId: number) => findGlance(db, taxonId),
 
     /** The taxon ids of entries in any state, best match first. */
     search: async (query: string) => searchTaxa(db, query, { ids: await listLifeTaxonIds(db) }),

@@ -1,7 +1,6 @@
 import type { BirdFrame } from '@/types/frame';
 import type { LifeRow, PendingLifer } from '@/types/lifeList';
 import { groupBy } from '@/utils/collections';
-import { MINUTE } from '@/utils/time';
 
 export const LIFE_ORDERS = ['family', 'newest'] as const;
 export type LifeOrder = (typeof LIFE_ORDERS)[number];
@@ -14,14 +13,13 @@ export const isHeading = (line: LifeLine): line is LifeHeading => 'title' in lin
 const OTHER_NAMES = 2;
 const LEAST_LIKELY = 0.02;
 
-const yearOf = ({ firstAt, utcOffsetMin }: LifeRow) =>
-  String(new Date(firstAt + utcOffsetMin * MINUTE).getUTCFullYear());
-
 /** The confirmed ones of rows in taxonomic sequence, under their families or their first years. */
 export function lifeLines(rows: LifeRow[], order: LifeOrder): LifeLine[] {
   const confirmed = rows.filter((row) => row.state === 'confirmed');
   if (order === 'newest') confirmed.sort((a, b) => b.firstAt - a.firstAt);
-  const groups = groupBy(confirmed, order === 'newest' ? yearOf : (row) => row.familyName);
+  const groups = groupBy(confirmed, (row) =>
+    order === 'newest' ? String(row.firstYear) : row.familyName,
+  );
   return [...groups].flatMap(([title, own]) => [{ title, species: own.length }, ...own]);
 }
 

@@ -2,20 +2,21 @@ import type { LifeState } from './firsts';
 import type { BirdFrame } from './frame';
 import type { GroupBirds } from './journal';
 
-/** A photographed species, as a row of the life list. */
-export type LifeRow = {
+/** A photographed species. */
+export type LifeSpecies = {
   taxonId: number;
   state: LifeState;
   commonName: string;
   scientificName: string;
-  family: string;
   /** The family in English. */
   familyName: string;
-  /** When the first photo was taken. */
-  firstAt: number;
-  utcOffsetMin: number;
-  coverPath: string | null;
 };
+
+/** What orders and groups the life list. */
+export type LifeRow = LifeSpecies & { firstAt: number; firstYear: number };
+
+/** What a species shows of its photos: when the first was taken, and the cover. */
+export type LifeGlance = { firstAt: number; utcOffsetMin: number; coverPath: string | null };
 
 export type LifeCounts = Record<LifeState, number> & {
   /** Pending lifers whose name is sure. */
@@ -28,7 +29,8 @@ export type LifeCounts = Record<LifeState, number> & {
 };
 
 /** What the user decides a lifer on: the birds of its species in the trip that holds it. */
-export type PendingLifer = LifeRow &
+export type PendingLifer = LifeSpecies &
+  LifeGlance &
   GroupBirds & {
     best: BirdFrame;
     /** The highest of any frame. */
@@ -38,7 +40,8 @@ export type PendingLifer = LifeRow &
     seenBefore: boolean;
   };
 
-export type SpeciesRecord = LifeRow & {
+export type SpeciesRecord = LifeSpecies & {
+  family: string;
   order: string;
   seenBefore: boolean;
   cover: BirdFrame;

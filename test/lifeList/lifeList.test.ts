@@ -32,6 +32,8 @@ test('only confirmed species count and are listed, by family or by local year', 
     'Duck family (2), Mute Swan, Mallard, Kingfisher family (1), Common Kingfisher',
   );
   expect(read('newest')).toBe('2026 (2), Common Kingfisher, Mute Swan, 2025 (1), Mallard');
+  expect(await list.glance(SWAN)).toMatchObject({ firstAt: newYearsEve, utcOffsetMin: 60 });
+  expect(await list.glance(OWL)).toBeNull();
 });
 
 test('search finds photographed birds by name, family or order, despite typos', async () => {

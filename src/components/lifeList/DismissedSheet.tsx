@@ -2,12 +2,12 @@ import { Button } from '@/components/kit/Button';
 import { List } from '@/components/kit/List';
 import { Loaded } from '@/components/kit/LoadState';
 import { Sheet } from '@/components/kit/Sheet';
-import { SpeciesRow } from '@/components/kit/SpeciesRow';
 import { Text } from '@/components/kit/Text';
 import { useLifeRows } from '@/hooks/useLifeList';
 import type { Verdicts } from '@/hooks/useVerdicts';
-import { formatDate } from '@/i18n/format';
 import { t } from '@/i18n/t';
+
+import { LifeSpeciesRow } from './LifeSpeciesRow';
 
 type Props = { verdicts: Verdicts; onClose(): void };
 
@@ -23,11 +23,11 @@ export function DismissedSheet({ verdicts, onClose }: Props) {
             data={rows.filter((row) => row.state === 'dismissed')}
             keyExtractor={(row) => String(row.taxonId)}
             renderItem={({ item: row }) => (
-              <SpeciesRow
+              <LifeSpeciesRow
                 testID="dismissed.row"
                 commonName={row.commonName}
-                thumbPath={row.coverPath}
-                detail={formatDate(row.firstAt, row.utcOffsetMin)}
+                taxonId={row.taxonId}
+
                 className="mx-4 mb-2"
                 pills={
                   <Button

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/kit/Pill';
-import { SpeciesRow } from '@/components/kit/SpeciesRow';
-import { formatDate } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/navigation/routes';
 import type { LifeRow } from '@/types/lifeList';
+
+import { LifeSpeciesRow } from './LifeSpeciesRow';
 
 const STATE_PILLS = {
   confirmed: null,
@@ -18,12 +18,12 @@ export const LifeListRow = memo(function LifeListRow({ row }: { row: LifeRow }) 
   const navigation = useAppNavigation();
   return (
     <View className="px-4 pb-2">
-      <SpeciesRow
+      <LifeSpeciesRow
         testID="lifeList.row"
         commonName={row.commonName}
         scientificName={row.scientificName}
-        thumbPath={row.coverPath}
-        detail={formatDate(row.firstAt, row.utcOffsetMin)}
+        taxonId={row.taxonId}
+
         gold={row.state === 'pending'}
         pills={STATE_PILLS[row.state]}
         onPress={() => navigation.navigate('Species', { taxonId: row.taxonId })}

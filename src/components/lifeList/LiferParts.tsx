@@ -12,7 +12,7 @@ import type { Verdicts } from '@/hooks/useVerdicts';
 import { formatPercent } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { otherLikelyNames } from '@/rules/lifeList';
-import type { LifeRow, PendingLifer } from '@/types/lifeList';
+import type { LifeSpecies, PendingLifer } from '@/types/lifeList';
 
 type Props = { lifer: PendingLifer };
 
@@ -68,7 +68,13 @@ export function OtherNames({ lifer }: Props) {
   );
 }
 
-export function VerdictButtons({ species, verdicts }: { species: LifeRow; verdicts: Verdicts }) {
+export function VerdictButtons({
+  species,
+  verdicts,
+}: {
+  species: LifeSpecies;
+  verdicts: Verdicts;
+}) {
   return (
     <View className="flex-row gap-2">
       <Button

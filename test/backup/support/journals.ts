@@ -74,6 +74,7 @@ export async function journalOf(app: TestCore): Promise<unknown> {
   ]);
   const rest = [
     core.lifeList.rows(),
+    ...(await core.lifeList.rows()).map(({ taxonId }) => core.lifeList.glance(taxonId)),
     core.lifeList.counts(),
     core.places.list(),
     core.settings.get(),
