@@ -110,8 +110,8 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     await analyzer.prepare?.();
   }
 
-  /** Decodes the photo, and starts on those behind it as they come in. */
-  async function load({ picturePath }: PhotoRow, goesAlone: () => boolean) {
+  /** Starts to decode the photos behind this one as they come in, until `loading` has ended. */
+  async function decodeAheadDuring(loading: Promise<unknown>, goesAlone: () => boolean) {
     const ahead = createWorker(async () => {
       await pictures.expect(
         await listNextPictures(db, goesAlone() ? 0 : ports.pixels.decodesAhead),
@@ -119,15 +119,10 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
       return false;
     }, ports.onError);
     const stopWatching = events.onChanged(['photos'], ahead.wake);
-    const [picture] = await Promise.all([
-      picturePath ? pictures.open(picturePath) : null,
-      // Models that fail to load do so again in the analysis, which reports it.
-      analyzer.prepare?.().catch(() => undefined),
-    ]);
+    await loading;
     stopWatching();
     ahead.wake();
     await ahead.idle();
-    return picture;
   }
 
   async function step(): Promise<boolean> {
@@ -141,10 +136,15 @@ export function createAnalysisQueue(context: ServiceContext, parts: Parts) {
     if (!(await transact((tx) => claimForAnalysis(tx, photo), { redoable: true }))) return true;
 
     const rush = watchForRush(uploadsSoFar);
+    const decoding = photo.picturePath ? pictures.open(photo.picturePath) : null;
+    const preparing = analyzer.prepare?.();
     // A photo that was cut off before goes alone, so that it is never blamed for another.
-    const picture = await load(photo, () => photo.attempts > 0 || rush.isOn());
+    const goesAlone = () => photo.attempts > 0 || rush.isOn();
+    await decodeAheadDuring(Promise.allSettled([decoding, preparing]), goesAlone);
+    const picture = await decoding;
     if (picture) {
       try {
+        await preparing;
         await analyze(photo, picture);
       } catch (error) {
         await onFailure(photo, picture, error);
