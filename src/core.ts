@@ -35,7 +35,7 @@ import { openServiceContext } from '@/serviceContext';
 import { createCleanUpService } from '@/storage/cleanUpService';
 import { createUsageService } from '@/storage/usageService';
 import { createAcceptReview } from '@/taxa/acceptReview';
-import { followLumps } from '@/taxa/followLumps';
+import { followChanges } from '@/taxa/followChanges';
 import { createTaxaService } from '@/taxa/taxaService';
 import { createCameraClockService } from '@/trips/cameraClockService';
 import { createFiling } from '@/trips/filing';
@@ -73,7 +73,7 @@ export async function createCore(ports: CorePorts) {
   const queue = createAnalysisQueue(context, {
     analyzer: ports.wrapAnalyzer?.(packAnalyzer) ?? packAnalyzer,
     hasModels: () => models.installed() !== null,
-    saveFindings: followLumps(context, createSaveFindings(context, { sweeper, report })),
+    saveFindings: followChanges(context, createSaveFindings(context, { sweeper, report })),
     uploadsSoFar: intake.uploadsSoFar,
   });
 
@@ -96,8 +96,6 @@ export async function createCore(ports: CorePorts) {
   await imports.start();
 
   const journal = createJournalService(context).api;
-  const firsts = createFirstsService(context).api;
-  const names = createNameService(context).api;
   const core = {
     subscribe: events.subscribe,
     clock: {
@@ -109,7 +107,7 @@ export async function createCore(ports: CorePorts) {
       update: (change: Partial<Settings>) => settings.update(change),
     },
     models: models.api,
-    taxa: { ...taxa.api, acceptReview: createAcceptReview(context, { names, firsts }) },
+    taxa: { ...taxa.api, acceptReview: createAcceptReview(context) },
     storage: createUsageService(context, models.bytesOnPhone).api,
     announcer: announcer.api,
     demo: demo.api,
@@ -127,13 +125,13 @@ export async function createCore(ports: CorePorts) {
     journal,
     report: createReportService(context, journal).api,
     analysis: createReanalysis(context).api,
-    firsts,
+    firsts: createFirstsService(context).api,
     lifeList: createLifeListService(context).api,
     seenBefore: createSeenBeforeService(context).api,
     viewer: createViewerService(context).api,
     bursts: createBurstService(context).api,
     marks: createMarkService(context).api,
-    names,
+    names: createNameService(context).api,
     removal: createRemovalService(context, { sweeper, cancelImport: imports.api.cancel }).api,
     cleanUp: createCleanUpService(context, sweeper).api,
     backup: createBackupService(context, { imports, intake, queue, sweeper }).api,

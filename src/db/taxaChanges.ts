@@ -66,11 +66,19 @@ export async function dismissReview(db: Db, taxonId: number): Promise<void> {
   await db.update(taxonChanges).set({ dismissed: true }).where(eq(taxonChanges.taxonId, taxonId));
 }
 
-/** Each lumped species that the life list has only under its successor, with that successor. */
-export async function listFollowedLumps(db: Db): Promise<Map<number, number>> {
-  const rows = await db.values<[number, number]>(sql`
-    select taxonId, successorIds ->> 0 as successorId from taxonChanges
-    where kind = 'lump' and taxonId not in (select taxonId from lifeEntries)
-      and successorId in (select taxonId from lifeEntries)`);
-  return new Map(rows);
+/** `chosenId` is the successor that the user photographed last. */
+export type FollowedChange = { chosenId: number; successorIds: number[] };
+
+/** Each retired species that the life list has only under a successor. */
+export async function listFollowedChanges(db: Db): Promise<Map<number, FollowedChange>> {
+  const rows = await db.values<[number, string, number]>(sql`
+    select taxonId, successorIds, (
+      select taxonId from lifeEntries cross join sightings using (taxonId)
+      where taxonId in (select value from json_each(successorIds)) and not isDemo
+      order by counted desc, firstAt desc limit 1) as chosenId
+    from taxonChanges
+    where taxonId not in (select taxonId from lifeEntries) and chosenId not null`);
+  return new Map(
+    rows.map(([id, all, chosenId]) => [id, { chosenId, successorIds: JSON.parse(all) }]),
+  );
 }

@@ -1,6 +1,6 @@
 import { useConfirm } from '@/context/ConfirmContext';
 import { useCore } from '@/context/CoreContext';
-import type { Correction } from '@/culling/nameService';
+import type { Correction } from '@/culling/corrections';
 import { t } from '@/i18n/t';
 
 import { useAction } from './useAction';

@@ -6,6 +6,7 @@ import { areaOf } from './boxes';
 /** Below this a name counts for nothing: no score and no first. */
 export const MIN_CONFIDENCE = 0.5;
 export const SURE_CONFIDENCE = 0.85;
+export const JUST_UNSURE = SURE_CONFIDENCE - 0.01;
 const MIN_SHARE_OF_FRAME = 0.02;
 
 /** Absorbs binary rounding, so that 0.285 gives 29 and a box of exactly 2% is scored. */

@@ -1,26 +1,30 @@
-import type { createNameService, NameUndo } from '@/culling/nameService';
+import { correct, type NameUndo } from '@/culling/corrections';
+import type { Db } from '@/db/database';
+import { findLifeEntries } from '@/db/lifeEntries';
 import { listBirdsUnderReview } from '@/db/taxaChanges';
-import type { createFirstsService } from '@/firsts/firstsService';
+import { confirm, setCover } from '@/firsts/decisions';
 import type { ServiceContext } from '@/serviceContext';
 
-type Services = {
-  names: ReturnType<typeof createNameService>['api'];
-  firsts: ReturnType<typeof createFirstsService>['api'];
-};
+async function rename(tx: Db, taxonId: number, successorId: number): Promise<NameUndo> {
+  const [former] = await findLifeEntries(tx, [taxonId]);
+  const detectionIds = await listBirdsUnderReview(tx, taxonId);
+  const way = await correct(tx, { detectionIds, taxonId: successorId });
+  if (former?.state === 'confirmed') await confirm(tx, [successorId], former.confirmedAt);
+  const [successor] = await findLifeEntries(tx, [successorId]);
+  if (former?.coverPhotoId && !successor?.coverPhotoId) {
+    await setCover(tx, successorId, former.coverPhotoId);
+  }
+  return way;
+}
 
 /**
  * Renames a retired species' birds to its successor. They are still the same birds, so a confirmed
  * lifer stays confirmed and keeps its cover. Hand the result to `names.undo`.
  */
-export function createAcceptReview({ db }: ServiceContext, { names, firsts }: Services) {
+export function createAcceptReview({ transact, events }: ServiceContext) {
   return async (taxonId: number, successorId: number): Promise<NameUndo> => {
-    const former = await firsts.entry(taxonId);
-    const detectionIds = await listBirdsUnderReview(db, taxonId);
-    const way = await names.correct({ detectionIds, taxonId: successorId });
-    if (former?.state === 'confirmed') await firsts.confirm(successorId);
-    if (former?.coverPhotoId && !(await firsts.entry(successorId))?.coverPhotoId) {
-      await firsts.setCover(successorId, former.coverPhotoId);
-    }
+    const way = await transact((tx) => rename(tx, taxonId, successorId));
+    events.changed('photos', 'lifeList', 'taxa');
     return way;
   };
 }

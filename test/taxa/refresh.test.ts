@@ -1,11 +1,18 @@
+import { isSure } from '@/rules/score';
 import { EDITION_NAME, MAX_LIST_BYTES, type TaxonList } from '@/taxa/taxonList';
+import { DAY } from '@/utils/time';
 
 import bundled from '../../assets/taxa/taxa-edition.json';
 import { hostPack } from '../models/support/hostedPack';
 import { KINGFISHER, MALLARD, NUTHATCH } from '../support/species';
-import { relaunch, startTestCore } from '../support/testCore';
+import { MORNING, relaunch, startTestCore } from '../support/testCore';
 import { BLACK_DUCK, hostList, nextYearsList } from './support/nextYear';
 import { openTaxa, rowOf } from './support/openTaxa';
+
+async function startBeforeRefresh() {
+  const host = await hostList(JSON.stringify(nextYearsList()));
+  return startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+}
 
 test('a list that is current is not downloaded', async () => {
   const host = await hostPack();
@@ -56,8 +63,7 @@ test('a newer list renames in place, changes no record, and offers splits and lu
 });
 
 test('following a split keeps the lifer and its cover, spares the demo and dismissed birds, and can be undone', async () => {
-  const host = await hostList(JSON.stringify(nextYearsList()));
-  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  const { core, shoot } = await startBeforeRefresh();
   const demo = await core.demo.load();
   await shoot({ birds: [{ taxonId: NUTHATCH }, { taxonId: BLACK_DUCK }] });
   const cover = await shoot({ birds: [{ taxonId: NUTHATCH, sharpness: 0.6 }] });
@@ -80,8 +86,7 @@ test('following a split keeps the lifer and its cover, spares the demo and dismi
 });
 
 test('a bird that was seen before stays so through a lump, under its old names and its new', async () => {
-  const host = await hostList(JSON.stringify(nextYearsList()));
-  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  const { core, shoot } = await startBeforeRefresh();
   for (const taxonId of [BLACK_DUCK, NUTHATCH]) await core.seenBefore.set(taxonId, true);
   await core.taxa.refresh();
   const { tripId } = await shoot({ birds: [{ taxonId: MALLARD }, { taxonId: 102 }] });
@@ -98,8 +103,7 @@ test('a bird that was seen before stays so through a lump, under its old names a
 });
 
 test('once a lump is followed, the models’ old name makes no second lifer', async () => {
-  const host = await hostList(JSON.stringify(nextYearsList()));
-  const { core, shoot } = await startTestCore({ fileHostUrl: host.url, packDir: host.packDir });
+  const { core, shoot } = await startBeforeRefresh();
   const nextDuck = async () =>
     (await shoot({ birds: [{ taxonId: BLACK_DUCK }] })).detections[0]?.taxonId;
   await core.taxa.refresh();
@@ -108,6 +112,38 @@ test('once a lump is followed, the models’ old name makes no second lifer', as
   await core.taxa.acceptReview(BLACK_DUCK, 103);
   expect(await nextDuck()).toBe(103);
   expect(await core.lifeList.rows()).toMatchObject([{ taxonId: 103 }]);
+});
+
+test('once a split is followed, the models’ old name becomes the half last seen, and is not sure', async () => {
+  const { core, shoot } = await startBeforeRefresh();
+  const nextNuthatch = async (day: number) => {
+    const birds = [{ taxonId: NUTHATCH, confidence: 0.99 }];
+    return (await shoot({ birds, takenAt: MORNING + day * DAY })).detections[0]!;
+  };
+  await nextNuthatch(-3);
+  await core.taxa.refresh();
+  await core.taxa.acceptReview(NUTHATCH, 102);
+
+  const abroad = await nextNuthatch(-2);
+  expect(abroad).toMatchObject({ taxonId: 102, candidates: [{ taxonId: 102 }, { taxonId: 101 }] });
+  expect([isSure(abroad.confidence), abroad.score === null]).toEqual([false, false]);
+  expect(await core.lifeList.rows()).toMatchObject([{ taxonId: 102 }]);
+
+  await core.names.correct({ detectionIds: [abroad.id], taxonId: 101 });
+  expect((await nextNuthatch(-1)).taxonId).toBe(101);
+});
+
+test('a split that cannot be followed to the end changes nothing', async () => {
+  const { core, shoot, ports } = await startBeforeRefresh();
+  await shoot({ birds: [{ taxonId: NUTHATCH }] });
+  await core.firsts.confirm(NUTHATCH);
+  await core.taxa.refresh();
+  const refusal = `create temp trigger refusal before update on lifeEntries
+    when new.state = 'confirmed' begin select raise(abort, 'disk full'); end`;
+  await ports.sql.run(refusal, []);
+
+  await expect(core.taxa.acceptReview(NUTHATCH, 102)).rejects.toBeDefined();
+  expect(await core.lifeList.rows()).toMatchObject([{ taxonId: NUTHATCH, state: 'confirmed' }]);
 });
 
 test('models still find a retired species, and a newer app brings its own list', async () => {

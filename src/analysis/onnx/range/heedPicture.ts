@@ -1,8 +1,6 @@
-import { isSure, SURE_CONFIDENCE } from '@/rules/score';
+import { isSure, JUST_UNSURE } from '@/rules/score';
 
 import type { Ranking, SpeciesNamer } from '../speciesNamer';
-
-const JUST_UNSURE = SURE_CONFIDENCE - 0.01;
 
 function leaderOf({ leaders: [first], trust }: Ranking) {
   return { speciesId: first?.speciesId, confidence: (first?.probability ?? 0) * trust.species };
