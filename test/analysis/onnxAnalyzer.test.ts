@@ -145,6 +145,19 @@ describe('a burst', () => {
     expect(shareInside(after.bbox, RIGHT)).toBeGreaterThan(0.9);
   });
 
+  test('once the aim has swung, each further swing takes one crop and no search', async () => {
+    const swung = (x: number, y: number) => sceneOf(['common-kingfisher', { ...LEFT, x, y }]);
+    const { trackId } = only(await shoot(await swung(0.2, 0.2), 0));
+    await shoot(await swung(0.25, 0.25), 100);
+    forgetRuns();
+    const later = [
+      await shoot(await swung(0.45, 0.1), 200),
+      await shoot(await swung(0.3, 0.4), 300),
+    ];
+    expect(later).toMatchObject([[{ trackId }], [{ trackId }]]);
+    expect([timesRun('finder'), timesRun('anatomy')]).toEqual([0, 2]);
+  });
+
   test('another bird at the same time and place starts its own track', async () => {
     const before = only(await shoot(await sceneOf(['common-kingfisher', LEFT]), 0));
     const other = only(await shoot(await sceneOf(['scarlet-macaw', LEFT]), 0));

@@ -1,4 +1,4 @@
-import { boxFromEdges, boxIn, centreOf, intersect, toPixels, WHOLE_PICTURE } from '@/rules/boxes';
+import { boxFromEdges, centreOf, intersect, toPixels, WHOLE_PICTURE } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 
 // The heads learned from crops cut this way: see training/starter/crops.py.
@@ -9,10 +9,13 @@ const TOUCHING = 0.015;
 /** Enough for the neck of a heron whose body alone was found. */
 const GROWTH = 0.3;
 
+export function unitBoxOf({ x, y, w, h }: Box, { width, height }: Size): Box {
+  return { x: x / width, y: y / height, w: w / width, h: h / height };
+}
+
 /** A region of the given shares of the picture, as near to `centre` as fits. */
 export function regionAround(centre: Point, w: number, h: number, picture: Size): Box {
-  const pixels = toPixels({ x: centre.x - w / 2, y: centre.y - h / 2, w, h }, picture);
-  return boxIn({ x: 0, y: 0, w: 1 / picture.width, h: 1 / picture.height }, pixels);
+  return unitBoxOf(toPixels({ x: centre.x - w / 2, y: centre.y - h / 2, w, h }, picture), picture);
 }
 
 /** Grows a box on each side where it runs out of the region in which it was seen. */

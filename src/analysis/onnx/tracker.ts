@@ -1,12 +1,16 @@
 import type { AnalyzerPhoto } from '@/analysis/analyzer';
-import { centreOf, overlap } from '@/rules/boxes';
+import type { Picture } from '@/ports/pixels';
+import { centreOf, overlap, shareInside } from '@/rules/boxes';
 import { BURST_GAP_MS } from '@/rules/bursts';
 import type { Size } from '@/types/geometry';
+import { allEnded } from '@/utils/allEnded';
 
+import { findAgain, sketchAround } from './drift';
 import type { Inspector } from './inspector';
 import { regionAround } from './regions';
 import { isSameBird, type Search } from './search';
 import type { Sighting } from './sighting';
+import type { View } from './views';
 
 /** Blurred, a bird nearly always stays this like itself; a close relative hardly ever gets so far. */
 const SAME_BIRD = 0.75;
@@ -17,11 +21,16 @@ export const FRAMES_BETWEEN_SEARCHES = 10;
 /** A head that seems to change size by less than this has only been measured a little differently. */
 const HEAD_WOBBLE = 0.3;
 const HEAD_STEADYING = 0.8;
+/** A bird whose box overlaps its last by less than this is about to slip out of its crop. */
+const STEADY = 0.8;
 
 /** `trackId` is null for a photo without a capture time, which belongs to no burst. */
 export type Followed = { sighting: Sighting; trackId: string | null };
 
-type Frame = Size & { takenAt: number; birds: Followed[]; sinceSearch: number };
+/** A bird that has moved in the frame gets a sketch, to be found again by. */
+type Track = Followed & { sketch?: View };
+
+type Frame = Size & { takenAt: number; birds: Track[]; sinceSearch: number };
 
 function likeness(now: Sighting, before: Sighting): number {
   const [a, b] = [now.appearance, before.appearance];
@@ -31,23 +40,42 @@ function likeness(now: Sighting, before: Sighting): number {
 }
 
 /** Sharpness is relative to the head's size, so a wobble in that size would reorder a burst. */
-function carryOn(before: Followed, sighting: Sighting, picture: Size): Followed {
-  const [was, head] = [before.sighting.headBox, sighting.headBox];
-  if (!was || !head || Math.abs(was.w / head.w - 1) > HEAD_WOBBLE) return { ...before, sighting };
+function steadyHead({ headBox: was }: Sighting, sighting: Sighting, picture: Size): Sighting {
+  const head = sighting.headBox;
+  if (!was || !head || Math.abs(was.w / head.w - 1) > HEAD_WOBBLE) return sighting;
   const scale = (was.w / head.w) ** HEAD_STEADYING;
   const headBox = regionAround(centreOf(head), head.w * scale, head.h * scale, picture);
-  return { ...before, sighting: { ...sighting, headBox } };
+  return { ...sighting, headBox };
+}
+
+async function guessPlace({ sighting: { box }, sketch: before }: Track, picture: Picture) {
+  if (!before) return { guess: box };
+  const sketch = await sketchAround(picture, box, before.scale);
+  return { guess: findAgain(box, before, sketch), sketch };
+}
+
+/** `sketch` is the one of this picture that the bird was looked for in. */
+async function carryOn(
+  before: Track,
+  seen: Sighting,
+  picture: Picture,
+  sketch?: View,
+): Promise<Track> {
+  const track = { trackId: before.trackId, sighting: steadyHead(before.sighting, seen, picture) };
+  if (!before.sketch && overlap(before.sighting.box, seen.box) >= STEADY) return track;
+  if (sketch && shareInside(seen.box, sketch.box) > 0.99) return { ...track, sketch };
+  return { ...track, sketch: await sketchAround(picture, seen.box) };
 }
 
 /** Pairs birds with those of the frame before, the most alike first. */
-function pairUp(sightings: Sighting[], earlier: Followed[]): Map<Sighting, Followed> {
+function pairUp(sightings: Sighting[], earlier: Track[]): Map<Sighting, Track> {
   const options = sightings
     .flatMap((now) =>
       earlier.map((before) => ({ now, before, alike: likeness(now, before.sighting) })),
     )
     .filter(({ alike }) => alike >= SAME_BIRD)
     .sort((a, b) => b.alike - a.alike);
-  const pairs = new Map<Sighting, Followed>();
+  const pairs = new Map<Sighting, Track>();
   const free = new Set(earlier);
   for (const { now, before } of options) {
     if (!pairs.has(now) && free.delete(before)) pairs.set(now, before);
@@ -67,26 +95,29 @@ export function createTracker(search: Search, inspect: Inspector, newId: () => s
   }
 
   /** Null unless every bird is still there and looks the same: photos can share a time by chance. */
-  async function follow({ picture }: AnalyzerPhoto, frame: Frame): Promise<Followed[] | null> {
+  async function follow({ picture }: AnalyzerPhoto, frame: Frame): Promise<Track[] | null> {
     if (frame.birds.length === 0 || frame.sinceSearch >= FRAMES_BETWEEN_SEARCHES) return null;
-    const birds: Followed[] = [];
+    const birds: Track[] = [];
     for (const before of frame.birds) {
-      const now = await inspect(picture, before.sighting.box, before.sighting);
-      if (!now || likeness(now, before.sighting) < SAME_BIRD) return null;
+      const { guess, sketch } = await guessPlace(before, picture);
+      const now = await inspect(picture, guess, before.sighting);
+      if (!now || likeness(now, { ...before.sighting, box: guess }) < SAME_BIRD) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
-      birds.push(carryOn(before, now, picture));
+      birds.push(await carryOn(before, now, picture, sketch));
     }
     return birds;
   }
 
-  async function searchAfresh(photo: AnalyzerPhoto, earlier: Followed[]): Promise<Followed[]> {
+  async function searchAfresh(photo: AnalyzerPhoto, earlier: Track[]): Promise<Track[]> {
     const sightings = await search(photo.picture, photo.focusPoint);
     const pairs = pairUp(sightings, earlier);
-    return sightings.map((sighting) => {
-      const before = pairs.get(sighting);
-      if (before) return carryOn(before, sighting, photo.picture);
-      return { sighting, trackId: photo.dated ? newId() : null };
-    });
+    return allEnded(
+      sightings.map(async (sighting) => {
+        const before = pairs.get(sighting);
+        if (before) return carryOn(before, sighting, photo.picture);
+        return { sighting, trackId: photo.dated ? newId() : null };
+      }),
+    );
   }
 
   return async (photo) => {

@@ -1,11 +1,12 @@
 import { regionAround } from '@/analysis/onnx/regions';
+import { cutView, type View } from '@/analysis/onnx/views';
 import type { Picture } from '@/ports/pixels';
 import { centreOf, toPixels } from '@/rules/boxes';
 import type { FocusMap } from '@/types/detection';
 import type { Box } from '@/types/geometry';
 import { clamp } from '@/utils/numbers';
 
-import { type BlurReading, CELL, cutView, type QualityGraphs, type View } from './graphs';
+import { type BlurReading, CELL, type QualityGraphs } from './graphs';
 import { type Grid, gridOver } from './grids';
 import type { Target } from './headBlur';
 import { sharpnessOf } from './sharpnessScale';

@@ -1,17 +1,8 @@
 import type { PackModels } from '@/analysis/onnx/packModels';
 import { floats } from '@/analysis/onnx/tensors';
-import type { Picture } from '@/ports/pixels';
-import type { Box, Size } from '@/types/geometry';
+import type { View } from '@/analysis/onnx/views';
 
-import { type Grid, unitBoxOf } from './grids';
-
-/** A part of the picture as bytes. `scale` is its pixels per pixel of the picture. */
-export type View = Size & { rgb: Uint8Array; box: Box; scale: number };
-
-export async function cutView(picture: Picture, region: Box, size: Size): Promise<View> {
-  const rgb = await picture.rgb(region, size);
-  return { ...size, rgb, box: unitBoxOf(region, picture), scale: size.width / region.w };
-}
+import type { Grid } from './grids';
 
 /** The blur graph reports on squares this many pixels wide, and takes views made of whole ones. */
 export const CELL = 16;

@@ -1,13 +1,9 @@
 import type { BirdMask } from '@/analysis/onnx/birdAnatomy';
 import { pointIn } from '@/rules/boxes';
-import type { Box, Point, Size } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
 
 /** Values 0–1, row by row, laid over a view of the picture. */
 export type Grid = Omit<BirdMask, 'box'>;
-
-export function unitBoxOf({ x, y, w, h }: Box, { width, height }: Size): Box {
-  return { x: x / width, y: y / height, w: w / width, h: h / height };
-}
 
 /** Fills a grid over `box` with what `valueAt` gives for the middle of each cell. */
 export function gridOver(

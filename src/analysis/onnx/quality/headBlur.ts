@@ -1,10 +1,11 @@
 import type { BirdAnatomy } from '@/analysis/onnx/birdAnatomy';
+import { cutView } from '@/analysis/onnx/views';
 import type { Picture } from '@/ports/pixels';
 import { areaOf, centreOf, pixelSquareAround } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 import { clamp } from '@/utils/numbers';
 
-import { CELL, cutView, type QualityGraphs } from './graphs';
+import { CELL, type QualityGraphs } from './graphs';
 import { gridOver, maskAt, middleOf } from './grids';
 
 /** A larger head is shrunk to this many pixels, which averages noise away. None is enlarged. */

@@ -1,10 +1,11 @@
 import type { BirdAnatomy } from '@/analysis/onnx/birdAnatomy';
 import type { PackModels } from '@/analysis/onnx/packModels';
+import { cutView } from '@/analysis/onnx/views';
 import type { Picture } from '@/ports/pixels';
 import type { Finding } from '@/types/detection';
 
 import { cutSurroundings, measureFocus } from './focusMap';
-import { CELL, cutView, openQualityGraphs } from './graphs';
+import { CELL, openQualityGraphs } from './graphs';
 import { gridOver, maskAt } from './grids';
 import { measureBlur, pixelSquareAt, targetOf } from './headBlur';
 import { sharpnessOf, softWidth } from './sharpnessScale';
