@@ -6,6 +6,8 @@ from pathlib import Path
 from typing import Any
 
 MANIFEST_NAME = "manifest.json"
+#: The licence and source of a graph that learned from nothing.
+FORMULA = ("Same terms as Pinfeather", "A formula, with no learned weights")
 
 
 def read_manifest(folder: Path) -> dict[str, Any]:

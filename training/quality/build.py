@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from training.pack import add_file
+from training.pack import FORMULA, add_file
 from training.photos import training_photos
 from training.quality.catchlight import export_catchlight, fit_catchlight
 from training.quality.heads import heads_of
@@ -14,7 +14,7 @@ CUB_TERMS = "Non-commercial research and education only, as its training photos 
 CREDITS = {
     "sharpness": (CUB_TERMS, f"{CUB}, under synthetic blur and noise"),
     "catchlight": (CUB_TERMS, f"{CUB} (model-labelled eyes) and on painted eyes"),
-    "separation": ("Same terms as Pinfeather", "A formula, with no learned weights"),
+    "separation": FORMULA,
 }
 
 

@@ -8,7 +8,7 @@ from training.quality.build import build as build_quality
 from training.range.build import build as build_range
 from training.starter.build import build_geometry, build_species
 from training.starter.cache import Cache
-from training.starter.ship import ship_backbone
+from training.starter.ship import ship_backbone, ship_drift
 
 
 def main() -> None:
@@ -36,6 +36,7 @@ def main() -> None:
         folder.mkdir(parents=True, exist_ok=True)
     cache = Cache(arguments.cache, ship_backbone(pack))
     build_species(cache, data, named, pack, *build_geometry(cache, data, birdless, pack))
+    ship_drift(pack)
     build_quality(data, pack)
     build_range(pack)
 

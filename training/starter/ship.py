@@ -6,10 +6,11 @@ from pathlib import Path
 import torch
 
 from training.export import export
-from training.pack import add_file
+from training.pack import FORMULA, add_file
 from training.starter.anatomy import SIDE
 from training.starter.anatomy_graph import OUTPUTS, AnatomyGraph
 from training.starter.backbone import MODEL, WIDTH, write_backbone
+from training.starter.drift import write_drift
 from training.starter.finder import Finder, FinderGraph
 from training.starter.species import SpeciesHead
 from training.taxa import Species
@@ -28,6 +29,12 @@ def ship_backbone(pack: Path) -> Path:
     source = f"{MODEL} (Meta AI, trained on LVD-142M), quantised to int8"
     add_file(pack, path.name, role="backbone", licence="Apache-2.0", source=source)
     return path
+
+
+def ship_drift(pack: Path) -> None:
+    write_drift(pack / "drift.onnx")
+    licence, source = FORMULA
+    add_file(pack, "drift.onnx", role="drift", licence=licence, source=source)
 
 
 def _add_head(pack: Path, role: str, sets: list[str]) -> None:

@@ -7,6 +7,7 @@ import type { Lineage } from '@/types/taxon';
 import { allEnded } from '@/utils/allEnded';
 
 import { createBackOff } from './backOff';
+import { openDrift } from './drift';
 import { createInspector } from './inspector';
 import { createPackModels, type PackModels } from './packModels';
 import { openPackRoles } from './packRoles';
@@ -27,7 +28,8 @@ async function assemble(models: PackModels, { lineages, newId }: Options): Promi
   const { find, namer, prior } = await openPackRoles(models);
   const inspect = await createInspector(models);
   const meter = await createQualityMeter(models);
-  const track = createTracker(createSearch(find, inspect), inspect, newId);
+  const search = createSearch(find, inspect);
+  const track = createTracker({ search, inspect, findAgain: await openDrift(models), newId });
   const name = createTrackNames(namer, createBackOff(lineages), prior);
 
   return {

@@ -72,11 +72,16 @@ function isReflection(image: Placed, bird: Placed): boolean {
   return headDown && inLine && heightsDown > 0.7 && heightsDown < 2;
 }
 
-export type Search = (picture: Picture, focusPoint: Point | null) => Promise<Sighting[]>;
+/** `known` are birds of this picture that have been inspected already. */
+export type Search = (
+  picture: Picture,
+  focusPoint: Point | null,
+  known: Sighting[],
+) => Promise<Sighting[]>;
 
 /** The finder only proposes; a close look at original pixels decides and gives the true box. */
 export function createSearch(find: BirdFinder, inspect: Inspector): Search {
-  return async (picture, focusPoint) => {
+  return async (picture, focusPoint, known) => {
     const birds: Sighting[] = [];
     const tried: Box[] = [];
 
@@ -91,7 +96,8 @@ export function createSearch(find: BirdFinder, inspect: Inspector): Search {
         if (faint && (birds.length > 0 || falseLeads >= MOST_FALSE_LEADS)) return;
         if (isSettled(box)) continue;
         tried.push(box);
-        const seen = await inspect(picture, box);
+        const seen =
+          known.find((bird) => overlap(bird.box, box) > 0.6) ?? (await inspect(picture, box));
         if (!seen) falseLeads++;
         else if (!birds.some((bird) => isSameBird(bird, seen))) birds.push(seen);
       }

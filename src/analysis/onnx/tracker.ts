@@ -5,7 +5,7 @@ import { BURST_GAP_MS } from '@/rules/bursts';
 import type { Size } from '@/types/geometry';
 import { allEnded } from '@/utils/allEnded';
 
-import { findAgain, sketchAround } from './drift';
+import { sketchAround, type FindAgain } from './drift';
 import type { Inspector } from './inspector';
 import { regionAround } from './regions';
 import { isSameBird, type Search } from './search';
@@ -21,14 +21,12 @@ export const FRAMES_BETWEEN_SEARCHES = 10;
 /** A head that seems to change size by less than this has only been measured a little differently. */
 const HEAD_WOBBLE = 0.3;
 const HEAD_STEADYING = 0.8;
-/** A bird whose box overlaps its last by less than this is about to slip out of its crop. */
-const STEADY = 0.8;
 
 /** `trackId` is null for a photo without a capture time, which belongs to no burst. */
 export type Followed = { sighting: Sighting; trackId: string | null };
 
-/** A bird that has moved in the frame gets a sketch, to be found again by. */
-type Track = Followed & { sketch?: View };
+/** The next frame finds the bird again by its `sketch`. */
+type Track = Followed & { sketch: View };
 
 type Frame = Size & { takenAt: number; birds: Track[]; sinceSearch: number };
 
@@ -40,42 +38,34 @@ function likeness(now: Sighting, before: Sighting): number {
 }
 
 /** Sharpness is relative to the head's size, so a wobble in that size would reorder a burst. */
-function steadyHead({ headBox: was }: Sighting, sighting: Sighting, picture: Size): Sighting {
-  const head = sighting.headBox;
-  if (!was || !head || Math.abs(was.w / head.w - 1) > HEAD_WOBBLE) return sighting;
+function carryOn(
+  { sighting: before, trackId }: Followed,
+  sighting: Sighting,
+  picture: Size,
+): Followed {
+  const [was, head] = [before.headBox, sighting.headBox];
+  if (!was || !head || Math.abs(was.w / head.w - 1) > HEAD_WOBBLE) return { trackId, sighting };
   const scale = (was.w / head.w) ** HEAD_STEADYING;
   const headBox = regionAround(centreOf(head), head.w * scale, head.h * scale, picture);
-  return { ...sighting, headBox };
+  return { trackId, sighting: { ...sighting, headBox } };
 }
 
-async function guessPlace({ sighting: { box }, sketch: before }: Track, picture: Picture) {
-  if (!before) return { guess: box };
-  const sketch = await sketchAround(picture, box, before.scale);
-  return { guess: findAgain(box, before, sketch), sketch };
-}
-
-/** `sketch` is the one of this picture that the bird was looked for in. */
-async function carryOn(
-  before: Track,
-  seen: Sighting,
-  picture: Picture,
-  sketch?: View,
-): Promise<Track> {
-  const track = { trackId: before.trackId, sighting: steadyHead(before.sighting, seen, picture) };
-  if (!before.sketch && overlap(before.sighting.box, seen.box) >= STEADY) return track;
-  if (sketch && shareInside(seen.box, sketch.box) > 0.99) return { ...track, sketch };
-  return { ...track, sketch: await sketchAround(picture, seen.box) };
+/** The sketch that a bird was looked for in will do, unless the bird runs out of it. */
+async function withSketch(bird: Followed, picture: Picture, sketch?: View): Promise<Track> {
+  const { box } = bird.sighting;
+  const willDo = sketch && shareInside(box, sketch.box) > 0.99;
+  return { ...bird, sketch: willDo ? sketch : await sketchAround(picture, box) };
 }
 
 /** Pairs birds with those of the frame before, the most alike first. */
-function pairUp(sightings: Sighting[], earlier: Track[]): Map<Sighting, Track> {
+function pairUp(sightings: Sighting[], earlier: Followed[]): Map<Sighting, Followed> {
   const options = sightings
     .flatMap((now) =>
       earlier.map((before) => ({ now, before, alike: likeness(now, before.sighting) })),
     )
     .filter(({ alike }) => alike >= SAME_BIRD)
     .sort((a, b) => b.alike - a.alike);
-  const pairs = new Map<Sighting, Track>();
+  const pairs = new Map<Sighting, Followed>();
   const free = new Set(earlier);
   for (const { now, before } of options) {
     if (!pairs.has(now) && free.delete(before)) pairs.set(now, before);
@@ -85,8 +75,10 @@ function pairUp(sightings: Sighting[], earlier: Track[]): Map<Sighting, Track> {
 
 export type Tracker = (photo: AnalyzerPhoto) => Promise<Followed[]>;
 
-/** Finds a frame's birds, in a burst by looking first where they were a moment ago. */
-export function createTracker(search: Search, inspect: Inspector, newId: () => string): Tracker {
+type Parts = { search: Search; inspect: Inspector; findAgain: FindAgain; newId(): string };
+
+/** Finds a frame's birds, in a burst by looking first for those of a moment ago. */
+export function createTracker({ search, inspect, findAgain, newId }: Parts): Tracker {
   let last: Frame | null = null;
 
   function frameBefore({ picture, takenAt, dated }: AnalyzerPhoto): Frame | null {
@@ -94,36 +86,43 @@ export function createTracker(search: Search, inspect: Inspector, newId: () => s
     return picture.width === last.width && picture.height === last.height ? last : null;
   }
 
-  /** Null unless every bird is still there and looks the same: photos can share a time by chance. */
-  async function follow({ picture }: AnalyzerPhoto, frame: Frame): Promise<Track[] | null> {
+  /**
+   * Null unless every bird is still there and looks the same: photos can share a time by chance.
+   * Whatever it sees goes into `seen`.
+   */
+  async function follow(picture: Picture, frame: Frame, seen: Sighting[]): Promise<Track[] | null> {
     if (frame.birds.length === 0 || frame.sinceSearch >= FRAMES_BETWEEN_SEARCHES) return null;
     const birds: Track[] = [];
     for (const before of frame.birds) {
-      const { guess, sketch } = await guessPlace(before, picture);
-      const now = await inspect(picture, guess, before.sighting);
-      if (!now || likeness(now, { ...before.sighting, box: guess }) < SAME_BIRD) return null;
+      const sketch = await sketchAround(picture, before.sighting.box, before.sketch.scale);
+      const box = await findAgain(before.sighting.box, before.sketch, sketch);
+      const now = await inspect(picture, box, before.sighting);
+      if (!now) return null;
+      seen.push(now);
+      if (likeness(now, { ...before.sighting, box }) < SAME_BIRD) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
-      birds.push(await carryOn(before, now, picture, sketch));
+      birds.push(await withSketch(carryOn(before, now, picture), picture, sketch));
     }
     return birds;
   }
 
-  async function searchAfresh(photo: AnalyzerPhoto, earlier: Track[]): Promise<Track[]> {
-    const sightings = await search(photo.picture, photo.focusPoint);
+  async function searchAfresh(photo: AnalyzerPhoto, earlier: Followed[], seen: Sighting[]) {
+    const { picture, focusPoint, dated } = photo;
+    const sightings = await search(picture, focusPoint, seen);
     const pairs = pairUp(sightings, earlier);
-    return allEnded(
-      sightings.map(async (sighting) => {
-        const before = pairs.get(sighting);
-        if (before) return carryOn(before, sighting, photo.picture);
-        return { sighting, trackId: photo.dated ? newId() : null };
-      }),
-    );
+    const birds = sightings.map((sighting) => {
+      const before = pairs.get(sighting);
+      if (before) return carryOn(before, sighting, picture);
+      return { sighting, trackId: dated ? newId() : null };
+    });
+    return allEnded(birds.map((bird) => withSketch(bird, picture)));
   }
 
   return async (photo) => {
     const frame = frameBefore(photo);
-    const followed = frame && (await follow(photo, frame));
-    const birds = followed ?? (await searchAfresh(photo, frame?.birds ?? []));
+    const seen: Sighting[] = [];
+    const followed = frame && (await follow(photo.picture, frame, seen));
+    const birds = followed ?? (await searchAfresh(photo, frame?.birds ?? [], seen));
     const { width, height } = photo.picture;
     const sinceSearch = frame && followed ? frame.sinceSearch + 1 : 0;
     last = photo.dated ? { width, height, takenAt: photo.takenAt, birds, sinceSearch } : null;

@@ -1,6 +1,6 @@
 import type { PackModels } from '@/analysis/onnx/packModels';
 import { floats } from '@/analysis/onnx/tensors';
-import type { View } from '@/analysis/onnx/views';
+import { viewTensor, type View } from '@/analysis/onnx/views';
 
 import type { Grid } from './grids';
 
@@ -30,8 +30,7 @@ export async function openQualityGraphs(models: PackModels): Promise<QualityGrap
   const sharpness = await models.session('sharpness');
   const catchlight = await models.session('catchlight');
   const separation = await models.session('separation');
-  const pixels = ({ rgb, width, height }: View) =>
-    new models.Tensor('uint8', rgb, [height, width, 3]);
+  const pixels = (view: View) => viewTensor(models.Tensor, view);
   const cells = ({ values, columns, rows }: Grid) =>
     new models.Tensor('float32', values, [rows, columns]);
 
