@@ -7,7 +7,7 @@ import { borrow, free, type Loan } from './memory';
 
 const BLOCK_BYTES = 1 << 20;
 /** Enough to keep a fast disk busy, and few enough that a slow one leaves pool threads free. */
-const MOST_WRITES = 6;
+const MOST_WRITES = 8;
 /** After a silence this long, a block is written though it is not full. */
 const LULL_MS = 10;
 const writeAt = promisify(write);
