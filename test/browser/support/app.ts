@@ -20,8 +20,6 @@ export type AppOptions = TestCoreOptions &
     before?(app: TestCore): unknown;
   };
 
-export type TestApp = Awaited<ReturnType<typeof openApp>>;
-
 /**
  * The test core with the real screens on it, past onboarding unless told otherwise. The test fails
  * on any error that the page or the core reports.
