@@ -10,6 +10,11 @@ export type Bitmap = { data: Uint8Array; info: Size & { channels: 1 | 2 | 3 | 4 
 const SLOW_SHRINK = 4;
 /** Just short of the shrink at which even every second row would take that pass. */
 export const MOST_FAST_SHRINK = 2 * SLOW_SHRINK - 0.1;
+/** A region of fewer rows is quick anyway, and may be an eye whose glint lies in one of them. */
+const MANY_ROWS = 1024;
+
+/** Shortcuts are for these only. A smaller picture needs none, and has detail in every pixel. */
+export const isSensorSized = ({ width, height }: Size) => width * height >= 6e6;
 
 /** Meant for linear light. On encoded values it keeps greys, and overshoots strong colours a little. */
 const ADOBE_RGB_TO_SRGB: Matrix3x3 = [
@@ -37,8 +42,9 @@ function everySecondRow({ data, info }: Bitmap, { x, y, w, h }: Box): Sharp {
 export function cut(bitmap: Bitmap, region: Box, size: Size, turn: Turn): Promise<Bitmap> {
   const { x, y, w, h } = region;
   const stored = turnSize(size, turn);
+  const isStrong = h >= Math.max(MANY_ROWS, SLOW_SHRINK * stored.height);
   const source =
-    h >= SLOW_SHRINK * stored.height
+    isStrong && isSensorSized(bitmap.info)
       ? everySecondRow(bitmap, region)
       : edit(bitmap).extract({ left: x, top: y, width: w, height: h });
   const sized = source.resize({ ...stored, fit: 'fill' });

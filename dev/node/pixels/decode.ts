@@ -8,7 +8,7 @@ import { hasTooManyPixels, MAX_MEGAPIXELS } from '@/rules/storage';
 import type { Size } from '@/types/geometry';
 
 import { borrow, type Loan } from '../memory';
-import { type Bitmap, toBitmap } from './bitmap';
+import { type Bitmap, isSensorSized, toBitmap } from './bitmap';
 import { NO_TURN, type Turn, turnOf } from './orientation';
 
 /** After `giveBack`, the bitmap's memory may hold another frame. */
@@ -16,9 +16,6 @@ type Pixels = { bitmap: Bitmap; giveBack?(): void };
 
 /** The pixels as they are stored. Turning the whole frame would cost more than decoding it. */
 export type Decoded = Pixels & { turn: Turn; adobeRgb: boolean };
-
-/** A smaller picture decodes quickly anyway, and sharp rounds its pixels more exactly. */
-const FEWEST_TURBO_PIXELS = 6e6;
 
 /** Oddities that some cameras and phones write into whole, healthy pictures. */
 const HARMLESS_WARNING = /extraneous bytes before marker|Invalid SOS parameters/;
@@ -40,9 +37,9 @@ const hasSrgbProfile = ({ icc }: Metadata) =>
   ['sRGB', 's\0R\0G\0B'].some((name) => icc?.includes(name));
 
 function isCameraJpeg(metadata: Metadata): boolean {
-  const { format, space, icc, width, height } = metadata;
+  const { format, space, icc } = metadata;
   const isSrgb = space === 'srgb' && (!icc || hasSrgbProfile(metadata));
-  return format === 'jpeg' && isSrgb && width * height >= FEWEST_TURBO_PIXELS;
+  return format === 'jpeg' && isSrgb && isSensorSized(metadata);
 }
 
 async function borrowFile(nativePath: string): Promise<Loan> {
