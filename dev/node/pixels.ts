@@ -8,7 +8,7 @@ import type { Box, Size } from '@/types/geometry';
 
 import { type Bitmap, cut, edit, fromAdobeRgb, MOST_FAST_SHRINK } from './pixels/bitmap';
 import { decode, type Decoded } from './pixels/decode';
-import { NO_TURN, storedRegion, turnSize } from './pixels/orientation';
+import { NO_TURN, storedRegion, type Turn, turnSize } from './pixels/orientation';
 
 /** Views that need no more detail come from one copy at least this long, so a frame is shrunk once. */
 const OVERVIEW_SIDE = 768;
@@ -29,9 +29,9 @@ function createPicture(decoded: Decoded, files: FilesPort): Picture {
   const { w, h } = scaleRegion(wholeOf(stored), overviewScale);
   let held: (Decoded & { cuts: Promise<Bitmap>[] }) | null = { ...decoded, cuts: [] };
 
-  function cutFrame(...view: [region: Box, size: Size, turn: Decoded['turn']]): Promise<Bitmap> {
+  function cutFrame(region: Box, size: Size, turned: Turn): Promise<Bitmap> {
     if (!held) throw new Error('The picture has been released.');
-    const bitmap = cut(held.bitmap, ...view);
+    const bitmap = cut(held.bitmap, region, size, turned);
     held.cuts.push(bitmap);
     return bitmap;
   }

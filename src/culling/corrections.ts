@@ -10,6 +10,7 @@ import {
   type BirdName,
 } from '@/db/names';
 import { revise } from '@/firsts/revise';
+import type { ServiceContext } from '@/serviceContext';
 import type { LifeEntry } from '@/types/firsts';
 
 /** A null taxon means "not a bird". */
@@ -56,4 +57,14 @@ export function undo(tx: Db, { birds, entries }: NameUndo): Promise<void> {
     const borneOut = entries.filter((entry) => restored.has(entry.taxonId));
     await writeLifeEntries(tx, borneOut);
   });
+}
+
+/** Commits a change of names, and tells whatever shows them. */
+export async function writeNames<Result>(
+  { transact, events }: ServiceContext,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const result = await transact(work);
+  events.changed('photos', 'lifeList', 'taxa');
+  return result;
 }

@@ -69,6 +69,16 @@ export function boxIn(region: Box, box: Box): Box {
   return { ...pointIn(region, box), w: box.w * region.w, h: box.h * region.h };
 }
 
+/** The reverse of `boxIn`: a box of the picture, as shares of the region. */
+export function boxWithin(region: Box, { x, y, w, h }: Box): Box {
+  return {
+    x: (x - region.x) / region.w,
+    y: (y - region.y) / region.h,
+    w: w / region.w,
+    h: h / region.h,
+  };
+}
+
 /** The nearest region of whole pixels, slid and then cut to lie inside the picture. */
 export function toPixels(region: Box, { width, height }: Size): Box {
   const centre = centreOf(region);

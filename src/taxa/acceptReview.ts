@@ -1,4 +1,4 @@
-import { correct, type NameUndo } from '@/culling/corrections';
+import { correct, writeNames, type NameUndo } from '@/culling/corrections';
 import type { Db } from '@/db/database';
 import { findLifeEntries } from '@/db/lifeEntries';
 import { listBirdsUnderReview } from '@/db/taxaChanges';
@@ -21,10 +21,7 @@ async function rename(tx: Db, taxonId: number, successorId: number): Promise<Nam
  * Renames a retired species' birds to its successor. They are still the same birds, so a confirmed
  * lifer stays confirmed and keeps its cover. Hand the result to `names.undo`.
  */
-export function createAcceptReview({ transact, events }: ServiceContext) {
-  return async (taxonId: number, successorId: number): Promise<NameUndo> => {
-    const way = await transact((tx) => rename(tx, taxonId, successorId));
-    events.changed('photos', 'lifeList', 'taxa');
-    return way;
-  };
+export function createAcceptReview(context: ServiceContext) {
+  return (taxonId: number, successorId: number) =>
+    writeNames(context, (tx) => rename(tx, taxonId, successorId));
 }

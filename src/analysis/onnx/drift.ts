@@ -1,5 +1,5 @@
 import type { Picture } from '@/ports/pixels';
-import { areaOf, centreOf, pointIn, toPixels } from '@/rules/boxes';
+import { areaOf, boxWithin, centreOf, pointIn, toPixels } from '@/rules/boxes';
 import type { Box, Point, Size } from '@/types/geometry';
 
 import type { PackModels } from './packModels';
@@ -26,12 +26,6 @@ export function sketchAround(picture: Picture, bird: Box, scale = scaleFor(bird,
   return cutView(picture, toPixels(regionAround(centreOf(bird), w, h, picture), picture), size);
 }
 
-function placeInSketch({ x, y, w, h }: Box, sketch: View): Box {
-  const { box } = sketch;
-  const within = { x: (x - box.x) / box.w, y: (y - box.y) / box.h, w: w / box.w, h: h / box.h };
-  return toPixels(within, sketch);
-}
-
 const placeInPicture = ({ x, y }: Point, { box, width, height }: View) =>
   pointIn(box, { x: x / width, y: y / height });
 
@@ -39,12 +33,11 @@ const placeInPicture = ({ x, y }: Point, { box, width, height }: View) =>
 export type FindAgain = (bird: Box, before: View, now: View) => Promise<Box>;
 
 export async function openDrift(models: PackModels): Promise<FindAgain> {
-  if (!models.has('drift')) return async (bird) => bird;
   const session = await models.session('drift');
   const { Tensor } = models;
 
   return async (bird, before, now) => {
-    const patch = placeInSketch(bird, before);
+    const patch = toPixels(boxWithin(before.box, bird), before);
     const results = await session.run({
       before: viewTensor(Tensor, before),
       corner: new Tensor('int32', [patch.y, patch.x]),

@@ -29,7 +29,8 @@ async function assemble(models: PackModels, { lineages, newId }: Options): Promi
   const inspect = await createInspector(models);
   const meter = await createQualityMeter(models);
   const search = createSearch(find, inspect);
-  const track = createTracker({ search, inspect, findAgain: await openDrift(models), newId });
+  const findAgain = models.has('drift') ? await openDrift(models) : null;
+  const track = createTracker({ search, inspect, findAgain, newId });
   const name = createTrackNames(namer, createBackOff(lineages), prior);
 
   return {

@@ -25,8 +25,8 @@ const HEAD_STEADYING = 0.8;
 /** `trackId` is null for a photo without a capture time, which belongs to no burst. */
 export type Followed = { sighting: Sighting; trackId: string | null };
 
-/** The next frame finds the bird again by its `sketch`. */
-type Track = Followed & { sketch: View };
+/** The next frame finds the bird again by its `sketch`, or without one looks where it was. */
+type Track = Followed & { sketch?: View };
 
 type Frame = Size & { takenAt: number; birds: Track[]; sinceSearch: number };
 
@@ -75,7 +75,7 @@ function pairUp(sightings: Sighting[], earlier: Followed[]): Map<Sighting, Follo
 
 export type Tracker = (photo: AnalyzerPhoto) => Promise<Followed[]>;
 
-type Parts = { search: Search; inspect: Inspector; findAgain: FindAgain; newId(): string };
+type Parts = { search: Search; inspect: Inspector; findAgain: FindAgain | null; newId(): string };
 
 /** Finds a frame's birds, in a burst by looking first for those of a moment ago. */
 export function createTracker({ search, inspect, findAgain, newId }: Parts): Tracker {
@@ -86,6 +86,12 @@ export function createTracker({ search, inspect, findAgain, newId }: Parts): Tra
     return picture.width === last.width && picture.height === last.height ? last : null;
   }
 
+  async function placeNow(picture: Picture, { sighting: { box }, sketch: before }: Track) {
+    if (!findAgain || !before) return { box };
+    const sketch = await sketchAround(picture, box, before.scale);
+    return { box: await findAgain(box, before, sketch), sketch };
+  }
+
   /**
    * Null unless every bird is still there and looks the same: photos can share a time by chance.
    * Whatever it sees goes into `seen`.
@@ -94,14 +100,14 @@ export function createTracker({ search, inspect, findAgain, newId }: Parts): Tra
     if (frame.birds.length === 0 || frame.sinceSearch >= FRAMES_BETWEEN_SEARCHES) return null;
     const birds: Track[] = [];
     for (const before of frame.birds) {
-      const sketch = await sketchAround(picture, before.sighting.box, before.sketch.scale);
-      const box = await findAgain(before.sighting.box, before.sketch, sketch);
+      const { box, sketch } = await placeNow(picture, before);
       const now = await inspect(picture, box, before.sighting);
       if (!now) return null;
       seen.push(now);
       if (likeness(now, { ...before.sighting, box }) < SAME_BIRD) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
-      birds.push(await withSketch(carryOn(before, now, picture), picture, sketch));
+      const bird = carryOn(before, now, picture);
+      birds.push(sketch ? await withSketch(bird, picture, sketch) : bird);
     }
     return birds;
   }
@@ -115,7 +121,7 @@ export function createTracker({ search, inspect, findAgain, newId }: Parts): Tra
       if (before) return carryOn(before, sighting, picture);
       return { sighting, trackId: dated ? newId() : null };
     });
-    return allEnded(birds.map((bird) => withSketch(bird, picture)));
+    return dated && findAgain ? allEnded(birds.map((bird) => withSketch(bird, picture))) : birds;
   }
 
   return async (photo) => {

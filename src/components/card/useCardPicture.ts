@@ -1,5 +1,5 @@
 import { useCoreQuery } from '@/hooks/useCoreQuery';
-import { WHOLE_PICTURE } from '@/rules/boxes';
+import { boxWithin, WHOLE_PICTURE } from '@/rules/boxes';
 import { cardWindow, onPicture } from '@/rules/tripCard';
 import type { Box } from '@/types/geometry';
 import type { CardPhoto } from '@/types/report';
@@ -11,12 +11,7 @@ export type CardPicture = { path: string; place: Box; small: boolean };
 export function useCardPicture(photo: CardPhoto) {
   const size = { width: photo.width ?? 1, height: photo.height ?? 1 };
   const shown = cardWindow(photo.bird.bbox, size, photo.boxes);
-  const placeOf = ({ x, y, w, h }: Box): Box => ({
-    x: (x - shown.x) / shown.w,
-    y: (y - shown.y) / shown.h,
-    w: w / shown.w,
-    h: h / shown.h,
-  });
+  const placeOf = (box: Box) => boxWithin(shown, box);
 
   return useCoreQuery(
     ['card.picture', photo.id, shown],

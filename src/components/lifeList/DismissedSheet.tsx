@@ -27,7 +27,6 @@ export function DismissedSheet({ verdicts, onClose }: Props) {
                 testID="dismissed.row"
                 commonName={row.commonName}
                 taxonId={row.taxonId}
-
                 className="mx-4 mb-2"
                 pills={
                   <Button

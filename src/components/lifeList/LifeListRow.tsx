@@ -23,7 +23,6 @@ export const LifeListRow = memo(function LifeListRow({ row }: { row: LifeRow }) 
         commonName={row.commonName}
         scientificName={row.scientificName}
         taxonId={row.taxonId}
-
         gold={row.state === 'pending'}
         pills={STATE_PILLS[row.state]}
         onPress={() => navigation.navigate('Species', { taxonId: row.taxonId })}
