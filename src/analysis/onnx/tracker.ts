@@ -94,7 +94,7 @@ export function createTracker({ search, inspect, findAgain, newId }: Parts): Tra
 
   /**
    * Null unless every bird is still there and looks the same: photos can share a time by chance.
-   * Whatever it sees goes into `seen`.
+   * Only birds that it recognises go into `seen`, since a sighting leans to the earlier bird's pose.
    */
   async function follow(picture: Picture, frame: Frame, seen: Sighting[]): Promise<Track[] | null> {
     if (frame.birds.length === 0 || frame.sinceSearch >= FRAMES_BETWEEN_SEARCHES) return null;
@@ -102,9 +102,8 @@ export function createTracker({ search, inspect, findAgain, newId }: Parts): Tra
     for (const before of frame.birds) {
       const { box, sketch } = await placeNow(picture, before);
       const now = await inspect(picture, box, before.sighting);
-      if (!now) return null;
+      if (!now || likeness(now, { ...before.sighting, box }) < SAME_BIRD) return null;
       seen.push(now);
-      if (likeness(now, { ...before.sighting, box }) < SAME_BIRD) return null;
       if (birds.some(({ sighting }) => isSameBird(sighting, now))) return null;
       const bird = carryOn(before, now, picture);
       birds.push(sketch ? await withSketch(bird, picture, sketch) : bird);
